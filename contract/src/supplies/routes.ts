@@ -1,0 +1,83 @@
+import { z } from "zod";
+
+import { id, pageOf, route, searchQuery, text } from "../core";
+import { requestSummary } from "../requests/request";
+import { quantity, supplyCategories, supplyItem, supplyItemInput } from "./item";
+import { stockMovement } from "./movement";
+import { linesInput, maxSupplyLines, supplyRequest } from "./supply-request";
+
+const forMembers = { access: "member", module: "supplies" } as const;
+const forStorekeepers = { access: ["storekeeper"], module: "supplies" } as const;
+
+const commaSeparatedIds = z
+	.string()
+	.transform((ids) => ids.split(","))
+	.pipe(z.array(id).max(maxSupplyLines));
+
+export const supplyRoutes = {
+	listSupplyItems: route({
+		method: "GET",
+		path: "/supply-items",
+		summary: "Search the catalog by part of a name or code",
+		...forMembers,
+		query: searchQuery.extend({
+			category: z.enum(supplyCategories).optional(),
+			ids: commaSeparatedIds.optional(),
+		}),
+		response: pageOf(supplyItem),
+	}),
+	createSupplyItem: route({
+		method: "POST",
+		path: "/supply-items",
+		summary: "Create an item with its opening stock",
+		...forStorekeepers,
+		body: supplyItemInput.extend({ stock: quantity.default(0) }),
+		response: supplyItem,
+		creates: true,
+	}),
+	getSupplyItem: route({
+		method: "GET",
+		path: "/supply-items/:id",
+		summary: "Read an item",
+		...forMembers,
+		response: supplyItem,
+	}),
+	updateSupplyItem: route({
+		method: "PATCH",
+		path: "/supply-items/:id",
+		summary: "Change an item's details",
+		...forStorekeepers,
+		body: supplyItemInput
+			.extend({ stock: z.never("Stock changes only through deliveries, counts and requests.") })
+			.partial(),
+		response: supplyItem,
+	}),
+	archiveSupplyItem: route({
+		method: "DELETE",
+		path: "/supply-items/:id",
+		summary: "Archive an item that is on no open request",
+		...forStorekeepers,
+	}),
+	listStockMovements: route({
+		method: "GET",
+		path: "/supply-items/:id/movements",
+		summary: "An item's ledger, newest first",
+		...forStorekeepers,
+		query: searchQuery.omit({ q: true }),
+		response: pageOf(stockMovement),
+	}),
+	createSupplyRequest: route({
+		method: "POST",
+		path: "/supply-requests",
+		summary: "Request supplies",
+		...forMembers,
+		body: z.object({
+			lines: linesInput(1).min(1, "Add at least one item."),
+			reason: text(500, "Say what you need it for."),
+		}),
+		response: supplyRequest,
+		creates: true,
+	}),
+};
+
+export const suppliesHome = z.object({ readyForPickup: z.array(requestSummary) });

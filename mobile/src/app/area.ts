@@ -1,0 +1,57 @@
+import type {
+	Home,
+	RequestKindName,
+	RequestOf,
+	RequestStatus,
+	RequestSummary,
+} from "@purser/contract";
+import { type ComponentType, createContext, use } from "react";
+
+import type { Destination, Screens } from "../navigation/stack-params";
+import type { Query } from "../store/queries";
+import type { Audience } from "../store/session";
+import type { IconName } from "./app-icons-pack";
+
+export interface Link extends Audience {
+	icon: IconName;
+	label: () => string;
+	to: Destination;
+}
+
+export interface Tile extends Link {
+	count?: (home: Home) => number | undefined;
+}
+
+/** Something that needs the person now, shown at the top of Home. */
+export interface Prompt {
+	key: string;
+	icon: IconName;
+	title: string;
+	subtitle: string;
+	to: Destination;
+}
+
+export interface RequestViewProps<Kind extends RequestKindName> {
+	request: RequestOf<Kind>;
+	query: Query<unknown>;
+}
+
+export interface RequestView<Kind extends RequestKindName> {
+	icon: IconName;
+	title: (request: RequestSummary) => string;
+	/** The kind's own word for a status, where the common one won't do. */
+	statusLabel?: (status: RequestStatus) => string | undefined;
+	Detail: ComponentType<RequestViewProps<Kind>>;
+}
+
+/** What an area adds to the app's shared screens, so that those import none of the areas. */
+export interface Area {
+	screens: Screens;
+	/** A tile with `roles` stands under Work, and any other under Services. */
+	tiles?: readonly Tile[];
+	prompts?: (home: Home) => Prompt[];
+	requestViews?: { [Kind in RequestKindName]?: RequestView<Kind> };
+}
+
+export const AreasContext = createContext<readonly Area[]>([]);
+export const useAreas = () => use(AreasContext);

@@ -1,0 +1,25 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import "intl-pluralrules";
+
+import i18next from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { en } from "../locales/en";
+
+declare module "i18next" {
+	interface CustomTypeOptions {
+		defaultNS: "common";
+		resources: typeof en;
+	}
+}
+
+export function startTranslations(): void {
+	void i18next.use(initReactI18next).init({
+		lng: "en",
+		resources: { en },
+		defaultNS: "common",
+		initAsync: false,
+		// Texts go into React elements, which never read them as markup.
+		interpolation: { escapeValue: false },
+	});
+}

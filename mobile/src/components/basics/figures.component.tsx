@@ -1,0 +1,30 @@
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "./text.component";
+
+/** A few large numbers side by side, each over its label. */
+export function Figures({ figures }: { figures: readonly { value: string; label: string }[] }) {
+	return (
+		<View style={styles.row}>
+			{figures.map(({ value, label }) => (
+				<View
+					key={label}
+					accessible
+					role="group"
+					aria-label={`${label}: ${value}`}
+					style={styles.figure}
+				>
+					<Text variant="title">{value}</Text>
+					<Text variant="caption" centred>
+						{label}
+					</Text>
+				</View>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	figure: { flexGrow: 1, alignItems: "center" },
+});

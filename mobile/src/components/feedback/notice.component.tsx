@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+
+import type { IconName } from "../../app/app-icons-pack";
+import { radius, touchTarget, useColors } from "../../app/app-theme";
+import { type Tone, tones } from "../basics/chip.component";
+import { Icon } from "../basics/icon.component";
+import { Text } from "../basics/text.component";
+import { Touchable } from "../basics/touchable.component";
+
+const toneIcons: Record<Tone, IconName> = {
+	neutral: "information-outline",
+	info: "information-outline",
+	waiting: "alert-outline",
+	done: "check-circle-outline",
+	refused: "alert-circle-outline",
+};
+
+export interface NoticeProps {
+	tone: Tone;
+	title?: string;
+	text?: string;
+	icon?: IconName;
+	button?: { label: string; onPress: () => void };
+}
+
+export function Notice({ tone, title, text, icon = toneIcons[tone], button }: NoticeProps) {
+	const { fill, ink } = tones[tone];
+	return (
+		<View
+			role={tone === "refused" ? "alert" : "status"}
+			aria-live="polite"
+			style={[styles.notice, { backgroundColor: useColors()[fill] }]}
+		>
+			<Icon name={icon} color={ink} size={22} />
+			<View style={styles.texts}>
+				{!!title && (
+					<Text variant="strong" color={ink}>
+						{title}
+					</Text>
+				)}
+				{!!text && (
+					<Text variant="caption" color={ink}>
+						{text}
+					</Text>
+				)}
+			</View>
+			{button && (
+				<Touchable style={styles.button} onPress={() => button.onPress()}>
+					<Text variant="strong" color={ink}>
+						{button.label}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	notice: {
+		flexDirection: "row",
+		gap: 12,
+		paddingHorizontal: 14,
+		paddingVertical: 12,
+		borderRadius: radius.card,
+	},
+	texts: { flex: 1, justifyContent: "center" },
+	button: {
+		minWidth: touchTarget,
+		minHeight: touchTarget,
+		justifyContent: "center",
+		marginVertical: -11,
+	},
+});

@@ -1,0 +1,12 @@
+export const me = {
+	title: "Me",
+	profile: "Profile",
+	organisation: "Organisation",
+	department: "Department",
+	noDepartment: "No department",
+	email: "Email",
+	phone: "Phone",
+	signOut: "Sign out",
+	signOutTitle: "Sign out of Purser?",
+	signOutText: "Your drafts and saved lists will be removed from this phone.",
+};

@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { IconName } from "../app/app-icons-pack";
+import { Icon } from "../components";
+import { HomeScene } from "../scenes/home/home.component";
+import { MeScene } from "../scenes/me/me.component";
+import { RequestsScene } from "../scenes/requests/requests.component";
+import { type Audience, isFor, useMembership } from "../store/session";
+import { headerOptions } from "./header-options";
+import type { TabParamList } from "./stack-params";
+import { TabBar } from "./tab-bar.component";
+
+interface Tab extends Audience {
+	name: keyof TabParamList;
+	path: string;
+	icon: IconName;
+	component: ComponentType<never>;
+}
+
+const tabs: Tab[] = [
+	{ name: "Home", path: "", icon: "home-outline", component: HomeScene },
+	{ name: "Requests", path: "requests", icon: "clipboard-check-outline", component: RequestsScene },
+	{ name: "Me", path: "me", icon: "account-outline", component: MeScene },
+];
+
+export const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabsNavigator() {
+	const { t } = useTranslation();
+	const membership = useMembership();
+	return (
+		<Tabs.Navigator
+			tabBar={(props) => <TabBar {...props} />}
+			screenOptions={{ ...headerOptions, headerRightContainerStyle: { paddingEnd: 4 } }}
+		>
+			{tabs
+				.filter((tab) => isFor(membership, tab))
+				.map(({ name, icon, component }) => (
+					<Tabs.Screen
+						key={name}
+						name={name}
+						component={component as ComponentType}
+						options={{
+							title: t(`tabs.${name}`),
+							headerShown: name !== "Home",
+							tabBarIcon: ({ focused }) => (
+								<Icon name={icon} color={focused ? "primary" : "hint"} />
+							),
+						}}
+					/>
+				))}
+		</Tabs.Navigator>
+	);
+}

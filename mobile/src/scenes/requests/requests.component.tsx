@@ -1,0 +1,67 @@
+import { routes } from "@purser/contract";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListScreen, TopTabs, useSearch } from "../../components";
+import { RequestRow } from "../../layouts/requests/request-row.component";
+import type { TabParamList } from "../../navigation/stack-params";
+import { useList, useRecord } from "../../store/queries";
+import { useMembership } from "../../store/session";
+
+export function RequestsScene({
+	route,
+	navigation,
+}: BottomTabScreenProps<TabParamList, "Requests">) {
+	const { t } = useTranslation("requests");
+	const hasDuties = useMembership().member.roles.length > 1;
+	const view = route.params?.view ?? (hasDuties ? "todo" : "mine");
+
+	const search = useSearch(t("searchBy"));
+	const [searching, setSearching] = useState(false);
+	const toggleSearch = () => {
+		search.setQ("");
+		setSearching(!searching);
+	};
+
+	const list = useList(routes.listRequests, { query: { view, q: search.q } });
+	const count = useRecord(routes.getHome).data?.todo?.count;
+
+	return (
+		<ListScreen
+			title={t("title")}
+			headerButtons={[
+				{
+					icon: searching ? "magnify-close" : "magnify",
+					label: t(searching ? "closeSearch" : "search"),
+					onPress: toggleSearch,
+				},
+			]}
+			top={
+				<TopTabs
+					tabs={[
+						{ value: "todo", label: count ? t("todoWithCount", { count }) : t("todo") },
+						{ value: "mine", label: t("mine") },
+					]}
+					value={view}
+					onChange={(chosen) => navigation.setParams({ view: chosen })}
+				/>
+			}
+			search={searching ? { ...search, autoFocus: true } : undefined}
+			list={list}
+			separateCards
+			renderItem={(request) => <RequestRow request={request} />}
+			empty={{
+				icon: view === "todo" ? "clipboard-check-outline" : "clipboard-text-outline",
+				title: t(`empty.${view}.title`),
+				text: t(`empty.${view}.text`),
+				buttons: [
+					view === "mine" && {
+						label: t("empty.button"),
+						onPress: () => navigation.navigate("Home"),
+					},
+				],
+			}}
+		/>
+	);
+}

@@ -1,0 +1,29 @@
+import { randomUUID } from "node:crypto";
+
+import { moduleNames, type OrgInput } from "@purser/contract";
+
+import { found, isolated, type OrgDb, type OwnerDb } from "../../platform";
+import { createInvite } from "./invites";
+
+async function createAdminInvite(db: OrgDb, now: Date) {
+	const { code } = await createInvite(db, now, { roles: ["employee", "admin"], shared: false });
+	return code;
+}
+
+export function createOrg(ownerDb: OwnerDb, now: Date, input: OrgInput) {
+	const id = randomUUID();
+	return isolated(ownerDb, id, async (db) => {
+		await db
+			.insertInto("orgs")
+			.values({ id, ...input, enabledModules: [...moduleNames] })
+			.execute();
+		return { id, inviteCode: await createAdminInvite(db, now) };
+	});
+}
+
+export function inviteAdmin(ownerDb: OwnerDb, now: Date, orgId: string): Promise<string> {
+	return isolated(ownerDb, orgId, async (db) => {
+		found(await db.selectFrom("orgs").select("id").executeTakeFirst(), "organisation");
+		return createAdminInvite(db, now);
+	});
+}

@@ -1,0 +1,124 @@
+import {
+	joinWith,
+	newAddress,
+	serverForThisFile,
+	signIn,
+	staffedOrg,
+	statusCounts,
+} from "@purser/test";
+import { describe, expect, test } from "vitest";
+
+const server = await serverForThisFile();
+const tryJoin = (visitor, { code }, headers = {}) =>
+	visitor.attempt.joinOrg({ body: { code, name: "Robin Vale" }, headers });
+
+describe("invites", () => {
+	test("an invite gives its roles and department, however it is typed", async () => {
+		const { admin, assembly } = await staffedOrg(server);
+		const { code } = await admin.createInvite({
+			body: { roles: ["guard"], departmentId: assembly.id },
+		});
+		const { body } = await tryJoin(await signIn(server), {
+			code: ` ${code.toLowerCase().replaceAll("-", " ")}`,
+		});
+		expect(body.member).toMatchObject({
+			name: "Robin Vale",
+			roles: ["employee", "guard"],
+			departmentName: "Assembly",
+		});
+	});
+
+	test("it admits one person, within 7 days", async () => {
+		const { admin } = await server.foundOrg();
+		const [raced, late] = [await admin.createInvite(), await admin.createInvite()];
+		const visitors = await Promise.all([signIn(server), signIn(server), signIn(server)]);
+		expect(
+			statusCounts(await Promise.all(visitors.map((visitor) => tryJoin(visitor, raced)))),
+		).toEqual({ 200: 1, 422: 2 });
+		server.clock.advance({ days: 7 });
+		expect((await tryJoin(await signIn(server), late)).body.fields.code).toMatch(/expired/);
+	});
+
+	test("guessing is limited per account", async () => {
+		const visitor = await signIn(server);
+		const guesses = Array.from({ length: 12 }, () => tryJoin(visitor, { code: "AAAA-BBBB-CCCC" }));
+		expect(statusCounts(await Promise.all(guesses))).toEqual({ 422: 10, 429: 2 });
+	});
+
+	test("an account has one organisation, and a retried join is no second one", async () => {
+		const [first, second] = await Promise.all([server.foundOrg(), server.foundOrg()]);
+		const [invite, other] = [await first.admin.createInvite(), await second.admin.createInvite()];
+		const visitor = await signIn(server);
+		const joined = await tryJoin(visitor, invite, { "idempotency-key": "join" });
+		expect((await tryJoin(visitor, invite, { "idempotency-key": "join" })).body).toEqual(
+			joined.body,
+		);
+		expect((await tryJoin(visitor, other)).body.code).toBe("already_joined");
+		expect((await tryJoin(await signIn(server), other)).status).toBe(200);
+	});
+
+	test("a shared invite admits only listed people, who take over their record", async () => {
+		const { admin } = await server.foundOrg();
+		const shared = await admin.createInvite({ body: { shared: true } });
+		for (const address of [newAddress(), newAddress()]) {
+			const listed = await admin.createMember({
+				body: { name: "As listed", email: address.toUpperCase() },
+			});
+			expect(await joinWith(server, shared.code, { name: "As typed", address })).toMatchObject({
+				id: listed.id,
+				name: "As listed",
+			});
+		}
+		expect((await tryJoin(await signIn(server), shared)).status).toBe(403);
+		expect(
+			(await admin.attempt.createInvite({ body: { shared: true, roles: ["admin"] } })).status,
+		).toBe(422);
+	});
+});
+
+describe("members", () => {
+	test("a change of roles and a deactivation hold from the next call", async () => {
+		const { admin, mei } = await staffedOrg(server);
+		expect((await mei.attempt.listMembers()).status).toBe(403);
+		await admin.updateMember({ params: mei, body: { roles: ["admin"] } });
+		expect((await mei.listMembers()).items).toHaveLength(4);
+
+		await admin.deactivateMember({ params: mei });
+		expect((await mei.attempt.listSupplyItems()).status).toBe(403);
+		expect((await mei.getMe()).member).toBeNull();
+		expect((await tryJoin(mei, await admin.createInvite())).status).toBe(403);
+		await admin.updateMember({ params: mei, body: { active: true } });
+		expect((await mei.attempt.listSupplyItems()).status).toBe(200);
+	});
+
+	test("one admin always remains, even when two remove each other at once", async () => {
+		const { orgId, admin, hire } = await server.foundOrg();
+		expect(
+			(await admin.attempt.updateMember({ params: admin, body: { roles: [] } })).body.code,
+		).toBe("last_admin");
+		const second = await hire({ name: "Second", roles: ["admin"] });
+		const replies = await server.race(
+			"select from orgs where id = $1 for update",
+			[orgId],
+			[
+				() => admin.attempt.deactivateMember({ params: second }),
+				() => second.attempt.deactivateMember({ params: admin }),
+			],
+		);
+		expect(statusCounts(replies)).toEqual({ 204: 1, 409: 1 });
+	});
+});
+
+test("a department needs its own name and a real approver, and is archived only when empty", async () => {
+	const { admin, assembly, mei } = await staffedOrg(server);
+	const create = (body) => admin.attempt.createDepartment({ body });
+	expect((await create({ name: "ASSEMBLY" })).body.fields).toHaveProperty("name");
+	expect((await create({ name: "Sales", approverId: mei.id })).body.fields).toHaveProperty(
+		"approverId",
+	);
+	expect((await admin.attempt.archiveDepartment({ params: assembly })).status).toBe(409);
+	await admin.archiveDepartment({ params: (await create({ name: "Sales" })).body });
+	expect((await mei.listDepartments()).items).toMatchObject([
+		{ name: "Assembly", approverName: "Daniel Okafor" },
+	]);
+});

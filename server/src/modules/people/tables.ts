@@ -1,0 +1,43 @@
+import type { Org, Role } from "@purser/contract";
+import type { Generated, GeneratedAlways } from "kysely";
+
+import type { Instant } from "../../platform";
+
+declare module "../../platform/database" {
+	interface Tables {
+		orgs: Org;
+		departments: {
+			id: Generated<string>;
+			name: string;
+			approverId: string | null;
+			archived: Generated<boolean>;
+			search: GeneratedAlways<string>;
+		};
+		members: {
+			orgId: Generated<string>;
+			id: Generated<string>;
+			authSubject: string | null;
+			name: string;
+			email: string | null;
+			phone: string | null;
+			roles: Generated<Role[]>;
+			departmentId: string | null;
+			cardId: string | null;
+			active: Generated<boolean>;
+			joinedAt: Instant | null;
+			mutedTopics: Generated<string[]>;
+			search: GeneratedAlways<string>;
+		};
+		invites: {
+			orgId: Generated<string>;
+			id: Generated<string>;
+			code: string;
+			roles: Role[];
+			departmentId: string | null;
+			shared: boolean;
+			uses: Generated<number>;
+			createdAt: Instant;
+			expiresAt: Instant;
+		};
+	}
+}

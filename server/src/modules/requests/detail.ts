@@ -1,0 +1,51 @@
+import { openActions, type RequestDetail, type TimelineEntry, workflows } from "@purser/contract";
+import { sql } from "kysely";
+
+import { found, type MemberContext, notFound, requireModule } from "../../platform";
+import { kindNamed } from "./kind";
+import { selectRequests } from "./lists";
+import { partiesOf } from "./parties";
+import { isRoutedTo } from "./routing";
+
+const timeline = sql<TimelineEntry[]>`(
+	select json_agg(json_build_object(
+		'action', e.action, 'status', e.status, 'at', iso(e.at), 'note', e.note,
+		'selfDecided', e.self_decided, 'actorId', e.actor_id,
+		'actorName', (select name from members where id = e.actor_id)
+	) order by e.id)
+	from request_events e where e.request_id = r.id)`.as("timeline");
+
+/** A request with the caller's parts in it. It is theirs to see if they have one, or once had. */
+export async function readRequest(context: MemberContext, id: string) {
+	const row = await selectRequests(context.db)
+		.leftJoin("departments as d", "d.id", "r.departmentId")
+		.leftJoin("departmentApprovers as approver", (join) =>
+			join
+				.onRef("approver.departmentId", "=", "r.departmentId")
+				.onRef("approver.id", "!=", "r.requesterId"),
+		)
+		.select([
+			"d.name as departmentName",
+			"approver.id as approverId",
+			"approver.name as approverName",
+		])
+		.select([timeline, isRoutedTo(context).as("routedToCaller")])
+		.where("r.id", "=", id)
+		.executeTakeFirst();
+	const request = found(row, "request");
+	const parties = await partiesOf(context, request);
+	const tookPart = request.timeline.some((entry) => entry.actorId === context.actor.id);
+	if (parties.length === 0 && !tookPart) throw notFound("request");
+	requireModule(context, workflows[request.kind].module);
+	return { ...request, parties };
+}
+
+export async function requestDetail(context: MemberContext, id: string): Promise<RequestDetail> {
+	const request = await readRequest(context, id);
+	return {
+		...request,
+		...(await kindNamed(context, request.kind).describe(context, request)),
+		rejectReason: request.timeline.find((entry) => entry.action === "reject")?.note ?? null,
+		actions: openActions(workflows[request.kind], request.status, request.parties),
+	} as RequestDetail;
+}

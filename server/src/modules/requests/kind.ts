@@ -1,0 +1,58 @@
+import type {
+	RequestAction,
+	RequestBase,
+	RequestKindName,
+	RequestOf,
+	RequestStatus,
+	RequestSummary,
+	StepBody,
+} from "@purser/contract";
+import type { Expression, SqlBool } from "kysely";
+
+import type { MemberContext, OrgContext } from "../../platform";
+
+export type RequestRecord = RequestSummary & { departmentId: string | null };
+
+export interface StepOutcome {
+	/** Where the request goes, if not where the step says. */
+	status?: RequestStatus;
+	/** For the timeline. Without it, the note is the `reason` in the step's body. */
+	note?: string | null;
+}
+
+/** What the workflow needs to know about one kind of request, beyond its steps in the contract. */
+export interface RequestKind<Kind extends RequestKindName = RequestKindName> {
+	name: Kind;
+	/** The kind's own fields, as this caller may see them. */
+	describe: (
+		context: MemberContext,
+		request: RequestRecord,
+	) => Promise<Omit<RequestOf<Kind>, keyof RequestBase>>;
+	/** Run with the request locked, before its status changes. Throwing undoes the whole step. */
+	effects: {
+		[Action in RequestAction]?: (
+			context: OrgContext,
+			request: RequestRecord,
+			body: StepBody<Action>,
+		) => Promise<StepOutcome | void>;
+	};
+	/** The kind's own parties, each a condition on `requests as r` that says if the caller is one. */
+	parties?: Record<string, (context: MemberContext) => Expression<SqlBool>>;
+}
+
+type AnyRequestKind = { [Kind in RequestKindName]: RequestKind<Kind> }[RequestKindName];
+
+declare module "../../platform/context" {
+	interface ServerModule {
+		requestKinds?: readonly AnyRequestKind[];
+	}
+}
+
+export const registeredKinds = ({ modules }: OrgContext): AnyRequestKind[] =>
+	modules.flatMap((module) => module.requestKinds ?? []);
+
+export function kindNamed(context: OrgContext, name: RequestKindName): AnyRequestKind {
+	const kind = registeredKinds(context).find((candidate) => candidate.name === name);
+	if (!kind) throw new Error(`No module registers ${name} requests.`);
+	return kind;
+}

@@ -1,0 +1,105 @@
+import {
+	isWaiting,
+	type RequestAction,
+	type RequestDetail,
+	type RequestKindName,
+	type RequestOf,
+	type Step,
+	stepsFor,
+	workflows,
+} from "@purser/contract";
+import { sql } from "kysely";
+
+import { conflict, forbidden, found, type MemberContext, type OrgContext } from "../../platform";
+import { readRequest, requestDetail } from "./detail";
+import { kindNamed, type RequestRecord } from "./kind";
+import { selectRequests } from "./lists";
+
+interface NewRequest<Kind> {
+	kind: Kind;
+	title: string;
+	partCount?: number;
+	startsAt?: string;
+}
+
+/** Opens a request. `saveOwnFields` stores what is particular to its kind. */
+export async function submitRequest<Kind extends RequestKindName>(
+	context: MemberContext,
+	request: NewRequest<Kind>,
+	saveOwnFields: (requestId: string) => Promise<unknown>,
+): Promise<RequestOf<Kind>> {
+	const { db, actor, now } = context;
+	const { id } = await db
+		.insertInto("requests")
+		.values({
+			...request,
+			number: sql`next_number(${workflows[request.kind].prefix})`,
+			status: "submitted",
+			waiting: true,
+			requesterId: actor.id,
+			departmentId: actor.departmentId,
+			createdAt: now,
+		})
+		.returning("id")
+		.executeTakeFirstOrThrow();
+	await db
+		.insertInto("requestEvents")
+		.values({ requestId: id, action: "submit", status: "submitted", actorId: actor.id, at: now })
+		.execute();
+	await saveOwnFields(id);
+	return (await requestDetail(context, id)) as RequestOf<Kind>;
+}
+
+async function lockRequest({ db }: OrgContext, id: string): Promise<RequestRecord> {
+	const request = await selectRequests(db)
+		.where("r.id", "=", id)
+		.forNoKeyUpdate("r")
+		.executeTakeFirst();
+	return found(request, "request");
+}
+
+/** The one place where a request's status changes and its timeline grows. */
+async function applyStep(
+	context: OrgContext,
+	request: RequestRecord,
+	step: Step,
+	body: { reason?: string | null },
+) {
+	const { db, actor, now } = context;
+	const effect = kindNamed(context, request.kind).effects[step.action];
+	const { status = step.to, note = body.reason ?? null } =
+		(await effect?.(context, request, body as never)) ?? {};
+	const isDecision = step.action === "approve" || step.action === "reject";
+	const selfDecided = isDecision && actor?.id === request.requesterId;
+	await sql`
+		with moved as (
+			update requests set status = ${status}, waiting = ${isWaiting(workflows[request.kind], status)}
+			where id = ${request.id})
+		insert into request_events (request_id, action, status, actor_id, note, self_decided, at)
+		values (${request.id}, ${step.action}, ${status}, ${actor?.id ?? null}, ${note}, ${selfDecided}, ${now})
+	`.execute(db);
+}
+
+/** Takes a step for the caller, if it is theirs to take and the request's status allows it. */
+export async function takeStep(
+	context: MemberContext,
+	id: string,
+	action: RequestAction,
+	body: object,
+): Promise<RequestDetail> {
+	// Locked first and read after, so that what is read includes the step that was waited for.
+	await lockRequest(context, id);
+	const request = await readRequest(context, id);
+	const ownSteps = stepsFor(workflows[request.kind], request.parties).filter(
+		(step) => step.action === action,
+	);
+	if (ownSteps.length === 0) throw forbidden(`That step on ${request.number} isn't yours to take.`);
+
+	const step = ownSteps.find(({ from }) => from.includes(request.status));
+	if (!step) {
+		const status = request.status.replace(/[A-Z]/g, " $&").toLowerCase();
+		throw conflict("wrong_status", `That can't be done now: ${request.number} is ${status}.`);
+	}
+	await applyStep(context, request, step, body);
+	return requestDetail(context, id);
+}

@@ -1,0 +1,78 @@
+import { type QueryOf, type Routes, routes, type SupplyItem } from "@purser/contract";
+import { sql } from "kysely";
+
+import {
+	conflict,
+	found,
+	handle,
+	hasChanges,
+	type OrgDb,
+	readCursor,
+	toPage,
+} from "../../platform";
+import { listMovements, moveStock } from "./ledger";
+
+const selectItem = (db: OrgDb, id: string) =>
+	db.selectFrom("supplyItems").selectAll().where("id", "=", id);
+
+async function readItem(db: OrgDb, id: string): Promise<SupplyItem> {
+	return found(await selectItem(db, id).executeTakeFirst(), "item");
+}
+
+async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>) {
+	const { q, category = null, ids = null, cursor, limit } = query;
+	const [afterSearch = null, afterId = null] = readCursor(cursor) ?? [];
+	const { rows } = await sql<SupplyItem & { search: string }>`
+		select * from search_supply_items(
+			search_patterns(${q || null}), ${category}, ${ids}, ${afterSearch}, ${afterId}, ${limit + 1})
+	`.execute(db);
+	return toPage(rows, limit, (item) => [item.search, item.id]);
+}
+
+async function archiveItem(db: OrgDb, id: string) {
+	// The full lock waits for any request that is being submitted with this item.
+	const item = found(await selectItem(db, id).forUpdate().executeTakeFirst(), "item");
+	const open = await db
+		.selectFrom("supplyLines as line")
+		.innerJoin("requests as r", "r.id", "line.requestId")
+		.select("r.number")
+		.where("line.itemId", "=", id)
+		.where(sql<boolean>`r.waiting`)
+		.limit(1)
+		.executeTakeFirst();
+	if (open) {
+		throw conflict(
+			"in_use",
+			`${item.name} is on ${open.number}, which is still open. Finish that request first.`,
+		);
+	}
+	await db.updateTable("supplyItems").set({ archived: true }).where("id", "=", id).execute();
+}
+
+export const catalogHandlers = [
+	handle(routes.listSupplyItems, ({ db, query }) => searchItems(db, query)),
+	handle(routes.createSupplyItem, async (call) => {
+		const { stock, code, ...details } = call.body;
+		const { id } = await call.db
+			.insertInto("supplyItems")
+			.values({ ...details, code: code ?? sql`next_item_code()` })
+			.returning("id")
+			.executeTakeFirstOrThrow();
+		await moveStock(call, { kind: "opening" }, [{ itemId: id, delta: stock }]);
+		return readItem(call.db, id);
+	}),
+	handle(routes.getSupplyItem, ({ db, params }) => readItem(db, params.id)),
+	handle(routes.updateSupplyItem, async ({ db, params, body }) => {
+		// An item always has a code, so an emptied one stays as it was.
+		const changes = { ...body, code: body.code ?? undefined };
+		if (hasChanges(changes)) {
+			await db.updateTable("supplyItems").set(changes).where("id", "=", params.id).execute();
+		}
+		return readItem(db, params.id);
+	}),
+	handle(routes.archiveSupplyItem, ({ db, params }) => archiveItem(db, params.id)),
+	handle(routes.listStockMovements, async ({ db, params, query }) => {
+		const item = await readItem(db, params.id);
+		return listMovements(db, item.id, query);
+	}),
+];

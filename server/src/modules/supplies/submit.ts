@@ -1,0 +1,46 @@
+import { type BodyOf, exceedsStock, mergeLines, type Routes } from "@purser/contract";
+import { sql } from "kysely";
+
+import { invalid, type MemberContext } from "../../platform";
+import { submitRequest } from "../requests";
+
+/** Checks stock but takes none: that happens on approval. */
+export async function submitSupplyRequest(
+	context: MemberContext,
+	body: BodyOf<Routes["createSupplyRequest"]>,
+) {
+	const { db } = context;
+	const lines = mergeLines(body.lines);
+	const itemIds = lines.map((line) => line.itemId);
+	const items = await db
+		.selectFrom("supplyItems")
+		.select(["id", "name", "stock", "archived"])
+		.where("id", "=", sql<string>`any (${itemIds})`)
+		.orderBy("id")
+		// Keeps the items from being archived meanwhile, and holds up no approval.
+		.forKeyShare()
+		.execute();
+	const itemOf = (itemId: string | undefined) => items.find(({ id }) => id === itemId);
+
+	const problems: Record<string, string> = {};
+	for (const { itemId, qty } of lines) {
+		const item = itemOf(itemId);
+		const line = `lines.${body.lines.findIndex((sent) => sent.itemId === itemId)}`;
+		if (!item || item.archived) {
+			problems[`${line}.itemId`] = `${item?.name ?? "This item"} is not in the catalog.`;
+		} else if (exceedsStock({ qty, stock: item.stock })) {
+			problems[`${line}.qty`] = `${item.name}: ${qty} requested, only ${item.stock} in stock.`;
+		}
+	}
+	if (Object.keys(problems).length > 0) throw invalid(problems);
+
+	const title = itemOf(itemIds[0])?.name ?? body.reason;
+	return submitRequest(context, { kind: "supply", title, partCount: lines.length }, (requestId) =>
+		sql`
+			with saved as (insert into supply_requests (request_id, reason) values (${requestId}, ${body.reason}))
+			insert into supply_lines (request_id, item_id, qty, position)
+			select ${requestId}, *
+			from unnest(${itemIds}::uuid[], ${lines.map((line) => line.qty)}::int[]) with ordinality
+		`.execute(db),
+	);
+}

@@ -1,0 +1,83 @@
+import {
+	CamelCasePlugin,
+	type ColumnType,
+	Kysely,
+	PostgresDialect,
+	type PostgresPool,
+	type PostgresPoolClient,
+} from "kysely";
+import pg from "pg";
+
+/** Read as ISO 8601 in UTC; written and compared as that or as a Date. */
+export type Instant = ColumnType<string, string | Date, string | Date>;
+
+/** Each module adds its own tables from its `tables.ts`. */
+export interface Tables {
+	budgets: { key: string; used: number; resetsAt: Instant };
+	idempotencyKeys: {
+		accountId: string;
+		path: string;
+		key: string;
+		inputHash: string;
+		answer: ColumnType<unknown, never, string>;
+		createdAt: Instant;
+	};
+}
+
+/** Sees every organisation. Only for sign-in, invite look-up and timed sweeps. */
+export type OwnerDb = Kysely<Tables>;
+
+/** A transaction under the restricted role, inside one organisation. */
+export type OrgDb = Kysely<Tables> & { readonly isolated: true };
+
+const { builtins } = pg.types;
+const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+types.setTypeParser(builtins.DATE, (text) => text);
+types.setTypeParser(builtins.INT8, Number);
+
+export function createPool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
+	const pool = new pg.Pool({
+		connectionString: databaseUrl,
+		types,
+		max: 16,
+		connectionTimeoutMillis: 10_000,
+		// Compiling a plan takes longer than any of our queries does.
+		options: "-c jit=off",
+	});
+	// Without both listeners, a connection that dies takes the process with it.
+	pool.on("error", onError);
+	pool.on("connect", (client) => client.on("error", onError));
+	return pool;
+}
+
+const maxPreparedStatements = 1000;
+
+/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
+function withPreparedStatements(pool: pg.Pool): PostgresPool {
+	const names = new Map<string, string>();
+	const nameOf = (text: string) => {
+		if (!names.has(text) && names.size < maxPreparedStatements) names.set(text, `s${names.size}`);
+		return names.get(text);
+	};
+	return {
+		end: () => pool.end(),
+		async connect() {
+			const client = await pool.connect();
+			const query = (text: string, values: unknown[] = []): unknown =>
+				values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text);
+			return { query: query as PostgresPoolClient["query"], release: () => client.release() };
+		},
+	};
+}
+
+export const createOwnerDb = (pool: pg.Pool): OwnerDb =>
+	new Kysely<Tables>({
+		dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+		plugins: [new CamelCasePlugin()],
+	});
+
+/** Whether a PATCH body changes anything; an UPDATE without columns is a syntax error. */
+export const hasChanges = (changes: object): boolean =>
+	Object.values(changes).some((value) => value !== undefined);

@@ -1,0 +1,10 @@
+export { type Budget, refund, spend } from "./budgets";
+export type * from "./context";
+export { hasChanges, type Instant, type OrgDb, type OwnerDb } from "./database";
+export * from "./http/handler";
+export { inOrg, isolated } from "./isolation";
+export type { Mail, Messenger } from "./messenger";
+export * from "./paging";
+export * from "./refusal";
+export * from "./require-module";
+export { randomCode, tidyCode } from "./secrets";

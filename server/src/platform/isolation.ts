@@ -1,0 +1,62 @@
+import type { Org } from "@purser/contract";
+import { sql } from "kysely";
+
+import type { Account, Actor, MemberContext, OrgContext, System } from "./context";
+import type { OrgDb, OwnerDb } from "./database";
+import { signedOut } from "./refusal";
+
+const asIsolated = (transaction: OwnerDb) => transaction as OrgDb;
+
+/** Runs work in a transaction that the database confines to one organisation. */
+export function isolated<Result>(
+	ownerDb: OwnerDb,
+	orgId: string,
+	work: (db: OrgDb, org: Org) => Promise<Result>,
+): Promise<Result> {
+	return ownerDb.transaction().execute(async (transaction) => {
+		const { org } = await transaction
+			.selectNoFrom(sql<Org>`enter_org(${orgId})`.as("org"))
+			.executeTakeFirstOrThrow();
+		return work(asIsolated(transaction), org);
+	});
+}
+
+/** For work that the server does by itself in one organisation. */
+export function inOrg<Result>(
+	{ ownerDb, clock, secrets, modules }: System,
+	orgId: string,
+	work: (context: OrgContext) => Promise<Result>,
+): Promise<Result> {
+	return isolated(ownerDb, orgId, (db, org) =>
+		work({ db, org, now: clock(), actor: null, secrets, modules }),
+	);
+}
+
+interface Caller {
+	account: Account;
+	actor: Actor | null;
+	org: Org | null;
+}
+
+/**
+ * Runs work as a session's member; the context is null for someone who has joined no organisation.
+ * Session and roles are read afresh, so that sign-out and role changes hold from the next call.
+ */
+export function inSession<Result>(
+	{ ownerDb, clock, secrets, modules }: System,
+	sessionId: string,
+	work: (account: Account, context: MemberContext | null) => Promise<Result>,
+): Promise<Result> {
+	return ownerDb.transaction().execute(async (transaction) => {
+		const now = clock();
+		const { rows } = await sql<Caller>`select * from enter_session(${sessionId}, ${now})`.execute(
+			transaction,
+		);
+		if (!rows[0]) throw signedOut();
+		const { account, actor, org } = rows[0];
+		return work(
+			account,
+			actor && org && { db: asIsolated(transaction), org, now, actor, secrets, modules },
+		);
+	});
+}

@@ -1,0 +1,53 @@
+import type { FastifyBaseLogger } from "fastify";
+import { Logger, run, type Runner, runOnce, type TaskList } from "graphile-worker";
+import type pg from "pg";
+
+import type { System } from "./context";
+
+export interface Jobs {
+	/** Works the queue, and sweeps each minute, until `stop`. */
+	start: () => Promise<void>;
+	stop: () => Promise<void>;
+	/** Works off what is due now, and returns. */
+	drain: () => Promise<void>;
+	sweep: () => Promise<void>;
+}
+
+export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogger): Jobs {
+	async function sweep() {
+		// One area's fault must not hold up the deadlines of the others.
+		const failures: unknown[] = [];
+		for (const sweepArea of system.modules.flatMap((module) => module.sweeps ?? [])) {
+			await sweepArea(system).catch((error: unknown) => failures.push(error));
+		}
+		if (failures.length > 0) throw new AggregateError(failures, failures.join("; "));
+	}
+
+	const taskList: TaskList = { sweep };
+	for (const [name, task] of system.modules.flatMap((module) =>
+		Object.entries(module.tasks ?? {}),
+	)) {
+		taskList[name] = (payload) => task(system, payload as never);
+	}
+	const logger = new Logger(() => (level: string, message) => {
+		if (level === "error" || level === "warning") log.warn(message);
+	});
+	// The worker's own signal handler would end HTTP calls in flight.
+	const options = { pgPool, taskList, logger, noHandleSignals: true };
+
+	let runner: Runner | undefined;
+	return {
+		sweep,
+		drain: () => runOnce(options),
+		async start() {
+			runner = await run({
+				...options,
+				concurrency: 4,
+				crontab: "* * * * * sweep ?max=1&priority=-1",
+			});
+		},
+		async stop() {
+			await runner?.stop();
+		},
+	};
+}

@@ -1,0 +1,17 @@
+import { routes } from "@purser/contract";
+import { sql } from "kysely";
+
+import { sweepBudgets } from "./budgets";
+import type { ServerModule } from "./context";
+import { handle } from "./http/handler";
+import { sweepIdempotencyKeys } from "./http/idempotency";
+
+export const platformModule: ServerModule = {
+	handlers: [
+		handle(routes.getHealth, async ({ system }) => {
+			await sql`select`.execute(system.ownerDb);
+			return { status: "ok" as const };
+		}),
+	],
+	sweeps: [sweepBudgets, sweepIdempotencyKeys],
+};

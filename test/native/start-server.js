@@ -1,0 +1,14 @@
+import { fork } from "node:child_process";
+
+/** The app under Jest talks to a real server with the sample organisation, in another process. */
+export default async function startServer() {
+	const child = fork(new URL("sample-server.ts", import.meta.url), {
+		execArgv: ["--import", "tsx"],
+	});
+	globalThis.sampleServer = child;
+	process.env.SAMPLE_API_URL = await new Promise((resolve, reject) => {
+		child
+			.once("message", resolve)
+			.once("exit", () => reject(new Error("The sample server stopped.")));
+	});
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions } from "./support/web-app";
+
+export default defineConfig({
+	// KEEP_EXPORT=1 saves the export's time when only tests have changed.
+	globalSetup: process.env.KEEP_EXPORT ? undefined : "./support/export-web-app.ts",
+	outputDir: "../test-results",
+	reporter: "list",
+	forbidOnly: true,
+	workers: 2,
+	timeout: 120_000,
+	// Longer than one poll, which is how a screen hears of someone else's change.
+	expect: { timeout: 15_000 },
+	use: { launchOptions: chromiumOptions(), actionTimeout: 15_000, screenshot: "only-on-failure" },
+	projects: [
+		{ name: "flows", testDir: "flows" },
+		{ name: "screens", testDir: "screens", timeout: 300_000 },
+	],
+});

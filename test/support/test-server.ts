@@ -1,0 +1,16 @@
+import { createThrowawayDatabase } from "@purser/dev/server/database";
+import { startDevServer } from "@purser/dev/server/dev-server";
+
+/** The dev server on a database of its own, which goes when the server is closed. */
+export async function startTestServer() {
+	const database = await createThrowawayDatabase();
+	const server = await startDevServer(database.url);
+	return {
+		...server,
+		async close() {
+			server.http.server.closeAllConnections();
+			await server.close();
+			await database.drop();
+		},
+	};
+}
