@@ -1,7 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const navy = "#1C2C7B";
-const appId = process.env.APP_ID ?? "app.purser.mobile";
+const appId = String(process.env.APP_ID ?? "app.purser.mobile");
 
 const config: ExpoConfig = {
 	name: "Purser",

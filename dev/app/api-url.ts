@@ -11,4 +11,4 @@ function defaultApiUrl() {
 	return localStorage.getItem("dev.apiUrl") ?? `http://${location.hostname}:${devApiPort}`;
 }
 
-export const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? defaultApiUrl();
+export const apiUrl = String(process.env.EXPO_PUBLIC_API_URL ?? defaultApiUrl());

@@ -61,7 +61,8 @@ export async function send(
 		headers,
 		body,
 	});
-	const isJson = response.headers.get("content-type")?.startsWith("application/json");
+	const isJson =
+		response.body && response.headers.get("content-type")?.startsWith("application/json");
 	return {
 		status: response.status,
 		headers: response.headers,

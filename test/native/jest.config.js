@@ -1,10 +1,11 @@
 import { createRequire } from "node:module";
+import path from "node:path";
 
 const require = createRequire(import.meta.url);
 
 const project = (platform) => ({
 	preset: `jest-expo/${platform}`,
-	rootDir: "../..",
+	rootDir: path.resolve(import.meta.dirname, "../.."),
 	roots: ["<rootDir>/test/native"],
 	testMatch: ["**/*.test.{ts,tsx}"],
 	setupFiles: ["<rootDir>/test/native/mock-native-modules.ts"],
@@ -27,4 +28,6 @@ export default {
 	globalTeardown: "./stop-server.js",
 	testTimeout: 180_000,
 	maxWorkers: 2,
+	// The app's cache keeps timers running for a day.
+	forceExit: true,
 };

@@ -2,7 +2,7 @@ import { fork } from "node:child_process";
 
 /** The app under Jest talks to a real server with the sample organisation, in another process. */
 export default async function startServer() {
-	const child = fork(new URL("sample-server.ts", import.meta.url), {
+	const child = fork(require.resolve("./sample-server.ts"), {
 		execArgv: ["--import", "tsx"],
 	});
 	globalThis.sampleServer = child;

@@ -2,8 +2,13 @@ import { z } from "zod";
 
 const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
 
+// Zod leaves `examples` out for a schema that transforms its input.
+function keepExample({ zodSchema, jsonSchema }) {
+	jsonSchema.example ??= z.globalRegistry.get(zodSchema)?.examples?.[0];
+}
+
 function exampleOf(schema, made) {
-	if (schema.examples) return schema.examples[0];
+	if (schema.example) return schema.example;
 	if ("const" in schema) return schema.const;
 	if (schema.enum) return schema.enum[0];
 	const [firstChoice] = schema.anyOf ?? schema.oneOf ?? [];
@@ -41,7 +46,10 @@ function exampleOf(schema, made) {
 export function exampleInput(route, id) {
 	const example = (schema) =>
 		schema &&
-		exampleOf(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }), { id, days: 0 });
+		exampleOf(
+			z.toJSONSchema(schema, { io: "input", unrepresentable: "any", override: keepExample }),
+			{ id, days: 0 },
+		);
 	const ids = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]);
 	return {
 		params: example(route.params) ?? Object.fromEntries(ids),

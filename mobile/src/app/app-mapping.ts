@@ -1,8 +1,13 @@
-import { mapping } from "@eva-design/eva";
+import * as eva from "@eva-design/eva";
 
 import { fonts } from "./app-theme";
 
-const { Button, Calendar, CalendarCell, Divider, Text } = mapping.components;
+const mapping = eva.mapping as {
+	version: number;
+	strict: Record<string, string | number>;
+	components: Record<"Button" | "Text", never>;
+};
+const { Button, Text } = mapping.components;
 
 const typeScale = {
 	"heading-4": [24, fonts.bold],
@@ -30,5 +35,5 @@ export const appMapping = {
 		...Object.fromEntries(typeTokens),
 	},
 	// Eva compiles every variant of every component at launch, so it gets only those in use.
-	components: { Button, Calendar, CalendarCell, Divider, Text },
+	components: { Button, Text },
 };

@@ -91,7 +91,7 @@ function evaStatus(status: string, resting: string, pressed: string, palette: Pa
 }
 
 export const evaThemeOf = (palette: Palette): Record<string, string> => ({
-	...(palette === dark ? eva.dark : eva.light),
+	...((palette === dark ? eva.dark : eva.light) as Record<string, string>),
 	...evaStatus("primary", palette.primary, palette.primaryPressed, palette),
 	...evaStatus("danger", palette.refused, palette.refusedPressed, palette),
 	"text-control-color": palette.onPrimary,

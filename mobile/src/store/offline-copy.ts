@@ -1,5 +1,5 @@
 /** Android's storage fails on a row over 2 MB. A character takes up to three bytes. */
-export const maxOfflineCharacters = 300_000;
+const maxOfflineCharacters = 300_000;
 
 interface CacheEntry {
 	endpointName?: string;

@@ -45,7 +45,7 @@ interface Caller {
 export function inSession<Result>(
 	{ ownerDb, clock, secrets, modules }: System,
 	sessionId: string,
-	work: (account: Account, context: MemberContext | null) => Promise<Result>,
+	work: (account: Account, context: MemberContext | null) => Result | Promise<Result>,
 ): Promise<Result> {
 	return ownerDb.transaction().execute(async (transaction) => {
 		const now = clock();

@@ -56,7 +56,7 @@ async function answer(system: System, { route, run }: Handler, request: FastifyR
 	if (!request.sessionId) throw signedOut();
 
 	if (route.access === "account") {
-		const caller = await inSession(system, request.sessionId, async (account, context) => ({
+		const caller = await inSession(system, request.sessionId, (account, context) => ({
 			account,
 			membership: context && { orgId: context.org.id, memberId: context.actor.id },
 		}));
