@@ -6,6 +6,20 @@ import { homeRoutes } from "./home";
 import { peopleRoutes } from "./people";
 import { type RequestAction, requestRoutes } from "./requests";
 import { supplyRoutes } from "./supplies";
+import { fileRoutes } from "./files";
+import { placeRoutes } from "./places";
+import { ratingRoutes } from "./ratings";
+import { accountRoutes } from "./accounts";
+import { inventoryRoutes } from "./inventory";
+import { tripRoutes } from "./trips";
+import { commuteRoutes } from "./commute";
+import { carRoutes } from "./cars";
+import { gateRoutes } from "./gate";
+import { repairRoutes } from "./repairs";
+import { visitorRoutes } from "./visitors";
+import { dormitoryRoutes } from "./dormitory";
+import { canteenRoutes } from "./canteen";
+import { announcementRoutes } from "./announcements";
 
 export const routes = {
 	getHealth: route({
@@ -20,6 +34,20 @@ export const routes = {
 	...homeRoutes,
 	...requestRoutes,
 	...supplyRoutes,
+	...fileRoutes,
+	...placeRoutes,
+	...ratingRoutes,
+	...accountRoutes,
+	...inventoryRoutes,
+	...tripRoutes,
+	...commuteRoutes,
+	...carRoutes,
+	...gateRoutes,
+	...repairRoutes,
+	...visitorRoutes,
+	...dormitoryRoutes,
+	...canteenRoutes,
+	...announcementRoutes,
 };
 export type Routes = typeof routes;
 

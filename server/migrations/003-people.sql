@@ -3,6 +3,7 @@ create table orgs (
 	name text not null,
 	time_zone text not null,
 	currency text not null,
+	rate_per_km numeric check (rate_per_km > 0),
 	enabled_modules text[] not null
 );
 call isolate('orgs', 'id');
@@ -87,7 +88,7 @@ return left(current_database(), 55) || '_tenant';
 create function enter_org(org uuid) returns jsonb language plpgsql as $$
 begin
 	perform set_config('purser.org', org::text, true), set_config('role', restricted_role(), true);
-	return (select to_jsonb(orgs) from orgs where id = org);
+	return (select to_jsonb(orgs) || jsonb_build_object('rate_per_km', rate_per_km::text) from orgs where id = org);
 end $$;
 
 -- Who is calling, and entry to their organisation, in one round trip. No row: signed out.

@@ -5,6 +5,21 @@ import { homeModule } from "./modules/home";
 import { peopleModule } from "./modules/people";
 import { requestsModule } from "./modules/requests";
 import { suppliesModule } from "./modules/supplies";
+import { filesModule } from "./modules/files";
+import { placesModule } from "./modules/places";
+import { ratingsModule } from "./modules/ratings";
+import { accountsModule } from "./modules/accounts";
+import { inventoryModule } from "./modules/inventory";
+import { tripsModule } from "./modules/trips";
+import { commuteModule } from "./modules/commute";
+import { carsModule } from "./modules/cars";
+import { gateModule } from "./modules/gate";
+import { repairsModule } from "./modules/repairs";
+import { visitorsModule } from "./modules/visitors";
+import { dormitoryModule } from "./modules/dormitory";
+import { canteenModule } from "./modules/canteen";
+import { announcementsModule } from "./modules/announcements";
+import { notificationsModule } from "./modules/notifications";
 import type { Clock, Messenger, System } from "./platform";
 import { createOwnerDb, createPool } from "./platform/database";
 import { serveModules } from "./platform/http/serve-modules";
@@ -17,9 +32,24 @@ const modules = [
 	platformModule,
 	authModule,
 	peopleModule,
+	notificationsModule,
 	homeModule,
 	requestsModule,
 	suppliesModule,
+	filesModule,
+	placesModule,
+	ratingsModule,
+	accountsModule,
+	inventoryModule,
+	tripsModule,
+	commuteModule,
+	carsModule,
+	gateModule,
+	repairsModule,
+	visitorsModule,
+	dormitoryModule,
+	canteenModule,
+	announcementsModule,
 ];
 
 /** Everything through which the server touches the outside world. */

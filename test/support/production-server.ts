@@ -61,6 +61,7 @@ export async function startProductionServer(databaseUrl: string, settings: NodeJ
 	return {
 		...site,
 		databaseUrl,
+		pid: child.pid,
 		/** Runs `npm run org:create`, and joins with the invite that it prints. */
 		async foundOrg(name: string) {
 			const options = ["--name", name, "--time-zone", "Europe/Berlin", "--currency", "EUR"];

@@ -6,3 +6,5 @@ export * from "./refusal";
 export * from "./roles";
 export * from "./route";
 export * from "./values";
+export * from "./calendar";
+export * from "./money";

@@ -38,10 +38,15 @@ export const memberRoutes = {
 	listMembers: route({
 		method: "GET",
 		path: "/members",
-		summary: "List members",
-		access: ["admin"],
-		query: searchQuery,
-		response: pageOf(member),
+		summary: "Search members. Only admins get more than names and departments",
+		access: "member",
+		query: searchQuery.extend({
+			role: z.enum(roles).optional(),
+			status: z.enum(["active", "deactivated"]).optional(),
+		}),
+		response: pageOf(
+			member.partial().required({ id: true, name: true, departmentId: true, departmentName: true }),
+		),
 	}),
 	createMember: route({
 		method: "POST",

@@ -26,6 +26,8 @@ export const org = z.object({
 	name: z.string(),
 	timeZone: z.string(),
 	currency: z.string(),
+	/** The allowance for a kilometre in a private car, if the organisation pays one. */
+	ratePerKm: z.string().nullable(),
 	enabledModules: z.array(z.enum(moduleNames)),
 });
 export type Org = z.infer<typeof org>;

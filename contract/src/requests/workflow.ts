@@ -1,18 +1,42 @@
 import type { ModuleName, Role } from "../core";
 
-export const requestKinds = ["supply"] as const;
+export const requestKinds = ["supply", "car", "visit", "room", "repair"] as const;
 export type RequestKindName = (typeof requestKinds)[number];
 
 export const requestStatuses = [
 	"submitted",
 	"approved",
+	"dispatched",
+	"inProgress",
+	"quoted",
+	"accepted",
+	"paid",
+	"done",
 	"completed",
 	"rejected",
 	"cancelled",
 ] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
 
-export const requestActions = ["submit", "approve", "reject", "cancel", "complete"] as const;
+export const requestActions = [
+	"submit",
+	"approve",
+	"reject",
+	"cancel",
+	"complete",
+	"release",
+	"return",
+	"assign",
+	"call-off",
+	"start",
+	"revoke",
+	"check-in",
+	"check-out",
+	"quote",
+	"accept",
+	"decline",
+	"pay",
+] as const;
 export type RequestAction = (typeof requestActions)[number];
 
 /** The requester, whoever may decide the request, anyone with a role, or a kind's own party. */

@@ -7,7 +7,7 @@ import type {
 } from "@purser/contract";
 import { type ComponentType, createContext, use } from "react";
 
-import type { Destination, Screens } from "../navigation/stack-params";
+import type { Destination, Screens, TabParams } from "../navigation/stack-params";
 import type { Query } from "../store/queries";
 import type { Audience } from "../store/session";
 import type { IconName } from "./app-icons-pack";
@@ -15,11 +15,19 @@ import type { IconName } from "./app-icons-pack";
 export interface Link extends Audience {
 	icon: IconName;
 	label: () => string;
+	hint?: () => string;
 	to: Destination;
 }
 
 export interface Tile extends Link {
 	count?: (home: Home) => number | undefined;
+}
+
+export interface Tab extends Audience {
+	name: keyof TabParams;
+	path: string;
+	icon: IconName;
+	component: ComponentType<never>;
 }
 
 /** Something that needs the person now, shown at the top of Home. */
@@ -50,6 +58,13 @@ export interface Area {
 	/** A tile with `roles` stands under Work, and any other under Services. */
 	tiles?: readonly Tile[];
 	prompts?: (home: Home) => Prompt[];
+	/** A card under the tiles on Home. */
+	HomeSection?: ComponentType<{ home: Home }>;
+	tab?: Tab;
+	meLinks?: readonly Link[];
+	adminLinks?: readonly Link[];
+	/** Drawn under the header of every screen. It draws nothing while it has nothing to say. */
+	Bar?: ComponentType;
 	requestViews?: { [Kind in RequestKindName]?: RequestView<Kind> };
 }
 

@@ -17,7 +17,7 @@ import { MembershipContext } from "../store/session";
 import { useAppSelector } from "../store/store";
 import { headerOptions } from "./header-options";
 import type { StackParamList } from "./stack-params";
-import { tabPaths, TabsNavigator } from "./tabs.navigator";
+import { TabsNavigator, tabsOf } from "./tabs.navigator";
 
 const Stack = createNativeStackNavigator();
 const noHeader = { headerShown: false, title: "Purser" };
@@ -50,13 +50,14 @@ export function AppNavigator() {
 	const { member, org } = useAppSelector((state) => state.session.me) ?? {};
 	const membership = useMemo(() => (member && org ? { member, org } : null), [member, org]);
 
-	const screens = useAreas().flatMap((area) => Object.entries(area.screens));
+	const areas = useAreas();
+	const screens = areas.flatMap((area) => Object.entries(area.screens));
 	const linking: LinkingOptions<StackParamList & Record<"SignIn" | "Join", undefined>> = {
 		prefixes: ["purser://"],
 		config: {
 			initialRouteName: "Tabs",
 			screens: {
-				Tabs: { screens: tabPaths },
+				Tabs: { screens: Object.fromEntries(tabsOf(areas).map(({ name, path }) => [name, path])) },
 				SignIn: "sign-in",
 				Join: "join",
 				...Object.fromEntries(screens.map(([name, { path }]) => [name, path])),

@@ -8,6 +8,8 @@ import type { ComponentType } from "react";
 export interface TabParams {
 	Home: undefined;
 	Requests: { view?: "todo" | "mine" } | undefined;
+	Commute: { view?: "routes" | "pass" | "live" } | undefined;
+	Announcements: undefined;
 	Me: undefined;
 }
 

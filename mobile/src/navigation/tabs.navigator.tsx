@@ -2,30 +2,22 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { IconName } from "../app/app-icons-pack";
+import { type Area, type Tab, useAreas } from "../app/area";
 import { Icon } from "../components";
 import { HomeScene } from "../scenes/home/home.component";
 import { MeScene } from "../scenes/me/me.component";
 import { RequestsScene } from "../scenes/requests/requests.component";
-import { type Audience, isFor, useMembership } from "../store/session";
+import { isFor, useMembership } from "../store/session";
 import { headerOptions } from "./header-options";
 import type { TabParamList } from "./stack-params";
 import { TabBar } from "./tab-bar.component";
 
-interface Tab extends Audience {
-	name: keyof TabParamList;
-	path: string;
-	icon: IconName;
-	component: ComponentType<never>;
-}
-
-const tabs: Tab[] = [
+export const tabsOf = (areas: readonly Area[]): Tab[] => [
 	{ name: "Home", path: "", icon: "home-outline", component: HomeScene },
 	{ name: "Requests", path: "requests", icon: "clipboard-check-outline", component: RequestsScene },
+	...areas.flatMap((area) => area.tab ?? []),
 	{ name: "Me", path: "me", icon: "account-outline", component: MeScene },
 ];
-
-export const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -37,7 +29,7 @@ export function TabsNavigator() {
 			tabBar={(props) => <TabBar {...props} />}
 			screenOptions={{ ...headerOptions, headerRightContainerStyle: { paddingEnd: 4 } }}
 		>
-			{tabs
+			{tabsOf(useAreas())
 				.filter((tab) => isFor(membership, tab))
 				.map(({ name, icon, component }) => (
 					<Tabs.Screen

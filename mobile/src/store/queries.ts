@@ -26,9 +26,9 @@ export interface ListQuery<Item> extends Query<Item[]> {
 	loadMore: (() => void) | undefined;
 }
 
-type Read = Route & { method: "GET" };
+export type Read = Route & { method: "GET" };
 type Options<R extends Read> = OptionalWhenEmpty<AddressOf<R> & { skip?: boolean }>;
-type ItemOf<R> = ResponseOf<R> extends Page<infer Item> ? Item : never;
+export type ItemOf<R> = ResponseOf<R> extends Page<infer Item> ? Item : never;
 
 /** Reloading a list fetches each of its pages, so one that is scrolled far isn't polled. */
 const mostPagesPolled = 3;

@@ -8,3 +8,4 @@ export * from "./paging";
 export * from "./refusal";
 export * from "./require-module";
 export { randomCode, tidyCode } from "./secrets";
+export * from "./org-values";

@@ -4,6 +4,7 @@ import type { FieldValues } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { useColors } from "../../app/app-theme";
+import { useMembership } from "../../store/session";
 import { FieldFrame, inputText } from "./field-frame.component";
 import { type FieldProps, useField } from "./use-route-form";
 
@@ -47,6 +48,20 @@ export function TextField<Values extends FieldValues>({
 			onChangeText={onChange}
 			error={error}
 			{...input}
+		/>
+	);
+}
+
+/** An amount in the organisation's currency, kept as the text that was typed. */
+export function MoneyField<Values extends FieldValues>({
+	label,
+	...field
+}: FieldProps<Values> & TextInputProps) {
+	return (
+		<TextField
+			label={`${label} (${useMembership().org.currency})`}
+			inputMode="decimal"
+			{...field}
 		/>
 	);
 }

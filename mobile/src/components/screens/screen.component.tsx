@@ -15,7 +15,9 @@ import { KeyboardAvoidingView, useColorScheme, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { color, contentColumn, screenEdge } from "../../app/app-theme";
+import { useAreas } from "../../app/area";
 import type { Query } from "../../store/queries";
+import { MembershipContext } from "../../store/session";
 import { IconButton, type IconButtonProps } from "../basics/button.component";
 import { ConnectionBanner } from "../feedback/connection-banner.component";
 
@@ -67,6 +69,12 @@ function useHeader({ title, headerButtons = [] }: ScreenProps) {
 	);
 }
 
+function AreaBars() {
+	const areas = useAreas();
+	if (!use(MembershipContext)) return null;
+	return areas.map(({ Bar }, index) => Bar && <Bar key={index} />);
+}
+
 /** The frame of every screen: header, offline banner, safe areas, keyboard and footer. */
 export function Screen({ children, ...props }: PropsWithChildren<ScreenProps>) {
 	const { title, top, footer, query } = props;
@@ -89,6 +97,7 @@ export function Screen({ children, ...props }: PropsWithChildren<ScreenProps>) {
 			]}
 		>
 			{!hasHeader && <View style={[styles.statusBar, { height: insets.top }]} />}
+			<AreaBars />
 			{top}
 			<ConnectionBanner query={query} />
 			<View style={[styles.body, !footer && { marginBottom: bottomInset }]}>{children}</View>

@@ -18,9 +18,15 @@ type Mark = Pick<Stop, "icon" | "color">;
 const taken: Mark = { icon: "check-circle", color: "done" };
 const current: Mark = { icon: "clock-outline", color: "waiting" };
 const later: Mark = { icon: "circle-outline", color: "fieldBorder" };
+const refused: Mark = { icon: "close-circle", color: "refused" };
+const withdrawn: Mark = { icon: "minus-circle", color: "hint" };
 const setbacks: Partial<Record<RequestAction, Mark>> = {
-	reject: { icon: "close-circle", color: "refused" },
-	cancel: { icon: "minus-circle", color: "hint" },
+	reject: refused,
+	decline: refused,
+	revoke: refused,
+	cancel: withdrawn,
+	release: withdrawn,
+	"call-off": withdrawn,
 };
 
 export function Timeline({ request, stagesAhead = [], eventTitles }: TimelineProps) {

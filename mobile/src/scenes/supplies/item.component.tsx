@@ -1,48 +1,23 @@
-import { actsAs, routes, type SupplyItem } from "@purser/contract";
+import { actsAs, routes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
 	Card,
 	Figures,
-	FormSheet,
 	Loaded,
 	MenuSheet,
 	Notice,
+	RemoveSheet,
 	Row,
 	ScrollScreen,
-	showDone,
-	useRouteForm,
 } from "../../components";
 import { Movements } from "../../layouts/supplies/movements.component";
 import { supplyGlyphs } from "../../layouts/supplies/supply-icons";
 import { formatNumber, joinParts } from "../../locales/format";
-import { type SceneProps, useStackNavigation } from "../../navigation/stack-params";
+import { type SceneProps } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
-
-function ArchiveSheet({ item: { id, name }, onClose }: { item: SupplyItem; onClose: () => void }) {
-	const { t } = useTranslation("supplies");
-	const navigation = useStackNavigation();
-	const form = useRouteForm(routes.archiveSupplyItem, {
-		params: { id },
-		onDone() {
-			onClose();
-			showDone(t("item.archived", { name }));
-			navigation.goBack();
-		},
-	});
-	return (
-		<FormSheet
-			title={t("item.archiveTitle", { name })}
-			text={t("item.archiveText")}
-			form={form}
-			submitLabel={t("item.archive")}
-			danger
-			onClose={onClose}
-		/>
-	);
-}
 
 export function ItemScene({ route: { params }, navigation }: SceneProps<"SupplyItem">) {
 	const { t } = useTranslation(["supplies", "common"]);
@@ -101,7 +76,17 @@ export function ItemScene({ route: { params }, navigation }: SceneProps<"SupplyI
 							]}
 						/>
 					)}
-					{sheet === "archive" && <ArchiveSheet item={item} onClose={closeSheet} />}
+					{sheet === "archive" && (
+						<RemoveSheet
+							route={routes.archiveSupplyItem}
+							params={params}
+							title={t("item.archiveTitle", { name: item.name })}
+							text={t("item.archiveText")}
+							submitLabel={t("item.archive")}
+							doneText={t("item.archived", { name: item.name })}
+							onClose={closeSheet}
+						/>
+					)}
 				</ScrollScreen>
 			)}
 		</Loaded>

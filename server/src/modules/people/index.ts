@@ -1,3 +1,4 @@
+import "./hooks";
 import "./tables";
 
 import { routes } from "@purser/contract";

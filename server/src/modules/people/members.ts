@@ -1,4 +1,12 @@
-import { type BodyOf, type Member, type Routes, routes } from "@purser/contract";
+import {
+	actsAs,
+	type BodyOf,
+	type Member,
+	type QueryOf,
+	roles,
+	type Routes,
+	routes,
+} from "@purser/contract";
 import { sql } from "kysely";
 
 import {
@@ -8,6 +16,7 @@ import {
 	hasChanges,
 	invalid,
 	matchesSearch,
+	type MemberContext,
 	type OrgContext,
 	type OrgDb,
 	paginate,
@@ -15,13 +24,6 @@ import {
 import { tidyPhone } from "../auth";
 import { requireDepartment } from "./departments";
 import { holdersOf } from "./role-holders";
-
-declare module "../../platform/context" {
-	interface ServerModule {
-		/** Frees what a member held, in the transaction that deactivates them. */
-		onMemberLeft?: (context: OrgContext, memberId: string) => Promise<void>;
-	}
-}
 
 type MemberChanges = BodyOf<Routes["updateMember"]>;
 
@@ -43,6 +45,25 @@ const selectMembers = (db: OrgDb) =>
 
 export async function readMember(db: OrgDb, id: string): Promise<Member> {
 	return found(await selectMembers(db).where("m.id", "=", id).executeTakeFirst(), "member");
+}
+
+async function listMembers({ db, actor }: MemberContext, query: QueryOf<Routes["listMembers"]>) {
+	const isAdmin = actsAs(actor, "admin");
+	const status = isAdmin ? query.status : "active";
+	const fittingRoles = roles.filter((role) => actsAs({ roles: [role] }, query.role ?? "employee"));
+	const matching = selectMembers(db)
+		.where(matchesSearch("m.search", query.q))
+		.where(sql<boolean>`m.roles && ${fittingRoles}`)
+		.where((eb) => eb.and({ "m.active": status && status === "active" }));
+	const page = await paginate(matching, query, ["m.search", "m.id"]);
+	if (isAdmin) return page;
+	const items = page.items.map(({ id, name, departmentId, departmentName }) => ({
+		id,
+		name,
+		departmentId,
+		departmentName,
+	}));
+	return { ...page, items };
 }
 
 async function checked<Input extends MemberChanges>(db: OrgDb, input: Input): Promise<Input> {
@@ -75,12 +96,7 @@ async function changeMember(context: OrgContext, id: string, changes: MemberChan
 }
 
 export const memberHandlers = [
-	handle(routes.listMembers, ({ db, query }) =>
-		paginate(selectMembers(db).where(matchesSearch("m.search", query.q)), query, [
-			"m.search",
-			"m.id",
-		]),
-	),
+	handle(routes.listMembers, (call) => listMembers(call, call.query)),
 	handle(routes.createMember, async ({ db, body }) => {
 		const { id } = await db
 			.insertInto("members")

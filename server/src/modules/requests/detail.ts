@@ -47,5 +47,5 @@ export async function requestDetail(context: MemberContext, id: string): Promise
 		...(await kindNamed(context, request.kind).describe(context, request)),
 		rejectReason: request.timeline.find((entry) => entry.action === "reject")?.note ?? null,
 		actions: openActions(workflows[request.kind], request.status, request.parties),
-	};
+	} as RequestDetail;
 }

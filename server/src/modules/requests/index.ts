@@ -10,7 +10,8 @@ import { takeStep } from "./workflow";
 
 export type { RequestKind, RequestRecord } from "./kind";
 export { selectRequests } from "./lists";
-export { submitRequest } from "./workflow";
+export { readRequest, requestDetail } from "./detail";
+export { followWithStep, lockRequest, submitRequest, takeStep } from "./workflow";
 
 const stepRoutes = Object.values(routes).filter((route): route is StepRoute => "action" in route);
 

@@ -36,6 +36,17 @@ export interface RequestKind<Kind extends RequestKindName = RequestKindName> {
 			body: StepBody<Action>,
 		) => Promise<StepOutcome | void>;
 	};
+	/**
+	 * Locks what comes before the request in the lock order, such as its ride. It runs before the
+	 * request's kind is known, so it must do nothing for an id that isn't of this kind.
+	 */
+	lockFirst?: {
+		[Action in RequestAction]?: (
+			context: OrgContext,
+			requestId: string,
+			body: StepBody<Action>,
+		) => Promise<unknown>;
+	};
 	/** The kind's own parties, each a condition on `requests as r` that says if the caller is one. */
 	parties?: Record<string, (context: MemberContext) => Expression<SqlBool>>;
 }

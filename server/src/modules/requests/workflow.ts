@@ -12,7 +12,7 @@ import { sql } from "kysely";
 
 import { conflict, forbidden, found, type MemberContext, type OrgContext } from "../../platform";
 import { readRequest, requestDetail } from "./detail";
-import { kindNamed, type RequestRecord } from "./kind";
+import { kindNamed, registeredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
 
 interface NewRequest<Kind> {
@@ -50,12 +50,22 @@ export async function submitRequest<Kind extends RequestKindName>(
 	return (await requestDetail(context, id)) as RequestOf<Kind>;
 }
 
-async function lockRequest({ db }: OrgContext, id: string): Promise<RequestRecord> {
+export async function lockRequest({ db }: OrgContext, id: string): Promise<RequestRecord> {
 	const request = await selectRequests(db)
 		.where("r.id", "=", id)
 		.forNoKeyUpdate("r")
 		.executeTakeFirst();
 	return found(request, "request");
+}
+
+async function lockWhatComesFirst(
+	context: OrgContext,
+	id: string,
+	action: RequestAction,
+	body: object,
+) {
+	for (const kind of registeredKinds(context))
+		await kind.lockFirst?.[action]?.(context, id, body as never);
 }
 
 /** The one place where a request's status changes and its timeline grows. */
@@ -87,6 +97,7 @@ export async function takeStep(
 	action: RequestAction,
 	body: object,
 ): Promise<RequestDetail> {
+	await lockWhatComesFirst(context, id, action, body);
 	// Locked first and read after, so that what is read includes the step that was waited for.
 	await lockRequest(context, id);
 	const request = await readRequest(context, id);
@@ -102,4 +113,23 @@ export async function takeStep(
 	}
 	await applyStep(context, request, step, body);
 	return requestDetail(context, id);
+}
+
+/**
+ * Takes a step that follows from something else, such as a deadline or another request's step, so
+ * nobody's permission is asked. Resolves to false if the request's status doesn't allow it.
+ */
+export async function followWithStep(
+	context: OrgContext,
+	id: string,
+	action: RequestAction,
+	body: object = {},
+): Promise<boolean> {
+	await lockWhatComesFirst(context, id, action, body);
+	const request = await lockRequest(context, id);
+	const step = workflows[request.kind].steps.find(
+		(each) => each.action === action && each.from.includes(request.status),
+	);
+	if (step) await applyStep(context, request, step, body);
+	return step !== undefined;
 }

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const announcementRoutes = {};
+
+export const announcementsHome = z.object({});

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const canteenRoutes = {};
+
+export const canteenHome = z.object({});

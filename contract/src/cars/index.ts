@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const carRoutes = {};
+
+export const carsHome = z.object({});

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const commuteRoutes = {};
+
+export const commuteHome = z.object({});

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const dormitoryRoutes = {};
+
+export const dormitoryHome = z.object({});

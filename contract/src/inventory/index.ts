@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const inventoryRoutes = {};
+
+export const inventoryHome = z.object({});

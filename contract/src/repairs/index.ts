@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const repairRoutes = {};
+
+export const repairsHome = z.object({});

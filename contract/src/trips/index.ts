@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const tripRoutes = {};
+
+export const tripsHome = z.object({});

@@ -1,0 +1,5 @@
+import { z } from "zod";
+
+export const visitorRoutes = {};
+
+export const visitorsHome = z.object({});

@@ -1,0 +1,3 @@
+import type { Maps } from "@purser/mobile/src/services/maps/maps";
+
+export const browserMaps: Maps = {};

@@ -1,0 +1,3 @@
+import type { Photos } from "@purser/mobile/src/services/photos/photos";
+
+export const browserPhotos: Photos = {};

@@ -1,0 +1,3 @@
+import type { TripLocation } from "./trip-location";
+
+export const phoneTripLocation: TripLocation = {};

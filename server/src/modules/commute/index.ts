@@ -1,0 +1,3 @@
+import type { ServerModule } from "../../platform";
+
+export const commuteModule: ServerModule = { name: "commute", handlers: [] };
