@@ -1,1 +1,20 @@
-export const ratings = {};
+export const ratings = {
+	stars_one: "1 star",
+	stars_other: "{{count}} stars",
+	yours: "Your rating",
+	comment: "Comment (optional)",
+	whoSees: "Only administrators see your rating and your name.",
+	send: "Send rating",
+	thanks: "Thank you for your rating",
+	edit: "Change rating",
+	editableUntil: "You can change it until {{day}}.",
+	title: "Ratings",
+	adminHint: "Averages and comments",
+	by: { bus: "Routes", car: "Vehicles", driver: "Drivers", repair: "Repairs" },
+	count_one: "1 rating",
+	count_other: "{{shown}} ratings",
+	empty: {
+		title: "No ratings yet",
+		text: "People are asked for stars after a ride or a repair. Their answers will appear here.",
+	},
+};

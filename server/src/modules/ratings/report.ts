@@ -1,0 +1,53 @@
+import {
+	maxStars,
+	type Named,
+	type QueryOf,
+	type RatingType,
+	type Routes,
+	routes,
+} from "@purser/contract";
+import { sql } from "kysely";
+
+import { handle, type MemberContext, paginate } from "../../platform";
+import { ratableOf } from "./ratable";
+import { selectRatings } from "./rating";
+
+/** A driver's stars come from bus rides and car rides alike. */
+const subjectColumn = (by: RatingType) =>
+	by === "driver" ? "rating.driverId" : "rating.subjectId";
+
+const countByStars = Array.from(
+	{ length: maxStars },
+	(_, index) => sql`count(*) filter (where stars = ${sql.lit(index + 1)})`,
+);
+
+function listAverages(context: MemberContext, query: QueryOf<Routes["listRatingAverages"]>) {
+	const { subjects } = ratableOf(context, query.by);
+	const sortable = sql<Named & { search: string }>`(
+		select id, name, fold(name) collate "C" as search from (${subjects}) named)`;
+	const rated = context.db
+		.selectFrom(sortable.as("subject"))
+		.innerJoin("ratings as rating", subjectColumn(query.by), "subject.id")
+		.select([
+			"subject.id",
+			"subject.name",
+			sql<number>`round(avg(stars), 2)::float`.as("average"),
+			sql<number>`count(*)`.as("count"),
+			sql<number[]>`array[${sql.join(countByStars)}]::int[]`.as("countByStars"),
+		])
+		.where((eb) => eb.and({ "subject.id": query.subjectId }))
+		.groupBy(["subject.id", "subject.name", "subject.search"]);
+	return paginate(rated, query, ["subject.search", "subject.id"]);
+}
+
+export const reportHandlers = [
+	handle(routes.listRatingAverages, (call) => listAverages(call, call.query)),
+	handle(routes.listRatings, (call) =>
+		paginate(
+			selectRatings(call).where(subjectColumn(call.query.by), "=", call.query.subjectId),
+			call.query,
+			["rating.createdAt", "rating.id"],
+			"desc",
+		),
+	),
+];
