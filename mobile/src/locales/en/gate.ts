@@ -1,1 +1,21 @@
-export const gate = {};
+export const gate = {
+	title: "Gate",
+	camera: {
+		aim: "Point the camera at the code",
+		denied: "The camera is off",
+		broken: "The camera didn't start",
+		typeInstead: "Type the code below instead.",
+		allow: "Allow",
+		settings: "Settings",
+		lightOn: "Turn the light on",
+		lightOff: "Turn the light off",
+		check: "Check",
+	},
+	code: "Code or card",
+	ready: "Ready to scan",
+	readyHint: "Scan a pass, or type its code or a card number.",
+	checking: "Checking…",
+	valid: "Valid",
+	invalid: "Invalid",
+	notChecked: "Not checked",
+};

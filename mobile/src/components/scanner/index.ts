@@ -1,0 +1,2 @@
+export { QrCode } from "./qr-code.component";
+export { Scanner } from "./scanner.component";
