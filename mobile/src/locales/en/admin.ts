@@ -1,1 +1,33 @@
-export const admin = {};
+export const admin = {
+	title: "Admin",
+	saved: "{{name}} saved",
+	groups: {
+		people: "People",
+		organisation: "Organisation",
+		supplies: "Supplies",
+		travel: "Travel",
+		site: "On site",
+	},
+	fields: {
+		name: "Name",
+		approver: "Approver",
+	},
+	departments: {
+		title: "Departments",
+		hint: "And who approves for each",
+		search: "Search departments",
+		create: "Create department",
+		new: "New department",
+		edit: "Department",
+		empty: "No departments yet",
+		emptyHint: "Each department's requests go to its approver. Until then, admins decide them all.",
+		approvedBy: "{{name}} approves",
+		approvedByAdmins: "Admins approve",
+		noApprover: "The admins",
+		approverHint: "Only members with the approver or admin role are offered.",
+		archive: "Archive department",
+		archiveTitle: "Archive {{name}}?",
+		archiveText: "It can no longer be chosen. Past requests keep its name.",
+		archived: "{{name}} archived",
+	},
+};

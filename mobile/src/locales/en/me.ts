@@ -1,6 +1,7 @@
 export const me = {
 	title: "Me",
 	profile: "Profile",
+	links: "History and settings",
 	organisation: "Organisation",
 	department: "Department",
 	noDepartment: "No department",

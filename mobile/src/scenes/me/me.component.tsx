@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAreas } from "../../app/area";
 import {
 	Avatar,
 	Button,
 	Card,
 	Chip,
-	ConfirmSheet,
 	Inline,
 	Row,
 	RowCard,
@@ -14,12 +14,13 @@ import {
 	Section,
 	Text,
 } from "../../components";
-import { useServices } from "../../services/services-context";
+import { LinkSection } from "../../components/records";
+import { SignOutSheet } from "../../layouts/me/sign-out-sheet.component";
 import { useMembership } from "../../store/session";
 
 export function MeScene() {
 	const { t } = useTranslation(["me", "common"]);
-	const { client } = useServices();
+	const links = useAreas().flatMap((area) => area.meLinks ?? []);
 	const { member, org } = useMembership();
 	const [signingOut, setSigningOut] = useState(false);
 
@@ -38,6 +39,7 @@ export function MeScene() {
 					))}
 				</Inline>
 			</Card>
+			<LinkSection title={t("links")} links={links} />
 			<Section title={t("profile")}>
 				<RowCard>
 					<Row icon="domain" title={org.name} subtitle={t("organisation")} />
@@ -56,14 +58,7 @@ export function MeScene() {
 				label={t("signOut")}
 				onPress={() => setSigningOut(true)}
 			/>
-			{signingOut && (
-				<ConfirmSheet
-					title={t("signOutTitle")}
-					text={t("signOutText")}
-					confirm={{ label: t("signOut"), danger: true, onPress: () => void client.endSession() }}
-					onClose={() => setSigningOut(false)}
-				/>
-			)}
+			{signingOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
 		</ScrollScreen>
 	);
 }

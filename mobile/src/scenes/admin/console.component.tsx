@@ -1,0 +1,45 @@
+import type { ModuleName } from "@purser/contract";
+import { useTranslation } from "react-i18next";
+
+import { type Link, useAreas } from "../../app/area";
+import { ScrollScreen } from "../../components";
+import { LinkSection } from "../../components/records";
+import { ownLinks } from "./own-links";
+
+const groups = ["people", "organisation", "supplies", "travel", "site"] as const;
+type Group = (typeof groups)[number];
+
+const groupOfModule: Record<ModuleName, Group> = {
+	announcements: "people",
+	supplies: "supplies",
+	trips: "travel",
+	commute: "travel",
+	cars: "travel",
+	repairs: "site",
+	visitors: "site",
+	dormitory: "site",
+	canteen: "site",
+};
+
+const groupOf = ({ module }: Link): Group => (module ? groupOfModule[module] : "organisation");
+
+const leadingLinks: Partial<Record<Group, readonly Link[]>> = ownLinks;
+
+export function ConsoleScene() {
+	const { t } = useTranslation("admin");
+	const links = useAreas().flatMap((area) => area.adminLinks ?? []);
+	return (
+		<ScrollScreen title={t("title")}>
+			{groups.map((group) => (
+				<LinkSection
+					key={group}
+					title={t(`groups.${group}`)}
+					links={[
+						...(leadingLinks[group] ?? []),
+						...links.filter((link) => groupOf(link) === group),
+					]}
+				/>
+			))}
+		</ScrollScreen>
+	);
+}

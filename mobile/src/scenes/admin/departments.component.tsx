@@ -1,0 +1,27 @@
+import { routes } from "@purser/contract";
+import { useTranslation } from "react-i18next";
+
+import { Row } from "../../components";
+import { RecordListScreen } from "../../components/records";
+import type { SceneProps } from "../../navigation/stack-params";
+
+export function DepartmentsScene({ navigation }: SceneProps<"Departments">) {
+	const { t } = useTranslation("admin", { keyPrefix: "departments" });
+	return (
+		<RecordListScreen
+			title={t("title")}
+			route={routes.listDepartments}
+			searchLabel={t("search")}
+			create={{ label: t("create"), onPress: () => navigation.navigate("NewDepartment") }}
+			empty={{ icon: "sitemap-outline", title: t("empty"), text: t("emptyHint") }}
+			renderItem={({ id, name, approverName }) => (
+				<Row
+					icon="sitemap-outline"
+					title={name}
+					subtitle={approverName ? t("approvedBy", { name: approverName }) : t("approvedByAdmins")}
+					onPress={() => navigation.navigate("EditDepartment", { id })}
+				/>
+			)}
+		/>
+	);
+}
