@@ -1,3 +1,6 @@
+-- Shelf A2 comes before A10.
+create collation shelf_order (provider = icu, locale = 'und-u-kn-true');
+
 create table supply_items (
 	org_id uuid not null default current_org() references orgs,
 	id uuid not null default gen_random_uuid(),
@@ -6,14 +9,21 @@ create table supply_items (
 	category text not null,
 	unit text not null,
 	icon text not null default 'box',
+	barcode text,
+	description text,
+	shelf text collate shelf_order,
+	unit_cost numeric check (unit_cost >= 0),
+	reorder_level int check (reorder_level >= 0),
 	stock int not null default 0 constraint stock_not_negative check (stock >= 0),
 	awaiting_pickup int not null default 0 check (awaiting_pickup >= 0),
 	archived boolean not null default false,
-	search text collate "C" generated always as (fold(name || '  ' || code)) stored,
+	search text collate "C" generated always as (fold(name || '  ' || code || coalesce(' ' || barcode, ''))) stored,
 	-- A column, because row-level security won't use an index on lower(code).
 	code_key text collate "C" generated always as (lower(code collate "und-x-icu")) stored,
-	primary key (org_id, id)
+	primary key (org_id, id),
+	constraint shelf_within_limit check (stock + awaiting_pickup <= 1000000000)
 ) with (fillfactor = 80);
+create unique index item_barcode_taken on supply_items (org_id, barcode) where barcode is not null and not archived;
 create unique index item_code_taken on supply_items (org_id, code_key) where not archived;
 create index on supply_items (org_id, search, id) where not archived;
 create index on supply_items using gin (search gin_trgm_ops) where not archived;
@@ -55,7 +65,10 @@ create table supply_requests (
 	org_id uuid not null default current_org(),
 	request_id uuid not null,
 	reason text not null,
+	-- Made on submit, which spares approval a statement, and shown once approved.
+	pickup_code text not null,
 	primary key (org_id, request_id),
+	constraint pickup_code_taken unique (org_id, pickup_code),
 	foreign key (org_id, request_id) references requests
 );
 call isolate('supply_requests');
@@ -67,6 +80,11 @@ create table supply_lines (
 	position int not null,
 	qty int not null check (qty > 0),
 	approved_qty int check (approved_qty between 0 and qty),
+	-- What left the shelf: 0 once released.
+	handed_qty int check (handed_qty between 0 and approved_qty),
+	returned_qty int not null default 0 check (returned_qty between 0 and coalesce(handed_qty, 0)),
+	-- As on approval. Whatever comes back is credited at this cost.
+	unit_cost numeric,
 	primary key (org_id, request_id, item_id),
 	foreign key (org_id, request_id) references supply_requests,
 	foreign key (org_id, item_id) references supply_items
@@ -82,7 +100,18 @@ create table stock_movements (
 	delta int not null,
 	pickup_delta int not null,
 	stock_after int not null,
+	-- Null where the item had no price.
+	unit_cost numeric,
+	-- The item's cost before a delivery, which reversing the delivery brings back.
+	cost_before numeric,
 	request_id uuid,
+	-- Copied from the request, whose foreign keys vouch for both.
+	recipient_id uuid,
+	department_id uuid,
+	-- What staff consumed. Returns, releases and short handovers are negative.
+	used int not null generated always as (case when request_id is null then 0 else -delta end) stored,
+	note text,
+	reverses_id bigint,
 	actor_id uuid,
 	at timestamptz not null,
 	primary key (org_id, item_id, id),
@@ -90,5 +119,6 @@ create table stock_movements (
 	foreign key (org_id, request_id) references requests,
 	foreign key (org_id, actor_id) references members
 );
+create unique index reversed_once on stock_movements (org_id, reverses_id) where reverses_id is not null;
 call isolate('stock_movements');
 call append_only('stock_movements');

@@ -1,5 +1,8 @@
 export * from "./item";
 export * from "./lines";
-export type { StockMovement } from "./movement";
+export { reversibleKinds, type StockMovement } from "./movement";
+export type { SupplyPickup } from "./pickup-routes";
 export * from "./routes";
-export { maxSupplyLines, type SupplyLine } from "./supply-request";
+export * from "./stock";
+export { stockHistoryDays } from "./stock-routes";
+export { maxSupplyLines, recentUseDays, type SupplyLine } from "./supply-request";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { optionalText, text } from "../core";
+import { clearable, money, moneyInput, optionalText, text } from "../core";
 
 export const supplyCategories = ["office", "production"] as const;
 export type SupplyCategory = (typeof supplyCategories)[number];
@@ -47,6 +47,12 @@ export const supplyItem = z.object({
 	category: z.enum(supplyCategories),
 	unit: z.string(),
 	icon: z.enum(supplyIcons),
+	barcode: z.string().nullable(),
+	description: z.string().nullable(),
+	shelf: z.string().nullable(),
+	unitCost: money.nullable(),
+	/** The item is low once its stock is at or below this. */
+	reorderLevel: z.number().nullable(),
 	/** What can still be requested. */
 	stock: z.number(),
 	/** Approved, and so no longer in stock, but still on the shelf. */
@@ -62,4 +68,9 @@ export const supplyItemInput = z.object({
 	category: z.enum(supplyCategories),
 	unit: text(30, "Enter a unit, such as box or piece."),
 	icon: z.enum(supplyIcons).optional(),
+	barcode: optionalText(60),
+	description: optionalText(1000),
+	shelf: optionalText(30),
+	unitCost: clearable(moneyInput).meta({ examples: ["12.00"] }),
+	reorderLevel: quantity.nullish(),
 });

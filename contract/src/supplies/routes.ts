@@ -2,12 +2,11 @@ import { z } from "zod";
 
 import { id, pageOf, route, searchQuery, text } from "../core";
 import { requestSummary } from "../requests/request";
+import { forMembers, forStorekeepers } from "./access";
 import { quantity, supplyCategories, supplyItem, supplyItemInput } from "./item";
-import { stockMovement } from "./movement";
+import { pickupRoutes } from "./pickup-routes";
+import { stockRoutes } from "./stock-routes";
 import { linesInput, maxSupplyLines, supplyRequest } from "./supply-request";
-
-const forMembers = { access: "member", module: "supplies" } as const;
-const forStorekeepers = { access: ["storekeeper"], module: "supplies" } as const;
 
 const commaSeparatedIds = z
 	.string()
@@ -25,6 +24,14 @@ export const supplyRoutes = {
 			ids: commaSeparatedIds.optional(),
 		}),
 		response: pageOf(supplyItem),
+	}),
+	findSupplyItem: route({
+		method: "GET",
+		path: "/supply-items/lookup",
+		summary: "The item with exactly this code or barcode",
+		...forMembers,
+		query: z.object({ code: text(2000, "Enter a code.") }),
+		response: supplyItem,
 	}),
 	createSupplyItem: route({
 		method: "POST",
@@ -58,14 +65,6 @@ export const supplyRoutes = {
 		summary: "Archive an item that is on no open request",
 		...forStorekeepers,
 	}),
-	listStockMovements: route({
-		method: "GET",
-		path: "/supply-items/:id/movements",
-		summary: "An item's ledger, newest first",
-		...forStorekeepers,
-		query: searchQuery.omit({ q: true }),
-		response: pageOf(stockMovement),
-	}),
 	createSupplyRequest: route({
 		method: "POST",
 		path: "/supply-requests",
@@ -78,6 +77,12 @@ export const supplyRoutes = {
 		response: supplyRequest,
 		creates: true,
 	}),
+	...stockRoutes,
+	...pickupRoutes,
 };
 
-export const suppliesHome = z.object({ readyForPickup: z.array(requestSummary) });
+export const suppliesHome = z.object({
+	readyForPickup: z.array(requestSummary),
+	/** For storekeepers: how many requests wait to be collected. */
+	pickupsWaiting: z.number(),
+});

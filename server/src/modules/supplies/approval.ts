@@ -1,33 +1,19 @@
-import {
-	exceedsStock,
-	type ItemQuantity,
-	mergeLines,
-	type StepBody,
-	type SupplyLine,
-} from "@purser/contract";
+import { exceedsStock, type ItemQuantity, type StepBody } from "@purser/contract";
 import { sql } from "kysely";
 
 import { conflict, invalid, type OrgContext } from "../../platform";
 import type { RequestRecord } from "../requests";
 import { moveStock } from "./ledger";
-import { lockLines } from "./lines";
-
-type Line = Pick<SupplyLine, "itemId" | "name" | "qty" | "stock">;
+import { type Line, lockLines, quantitiesWithin, updateLines } from "./lines";
 
 /** The lines with the approver's lower quantities in place of the requested ones. */
 function asApproved(requested: Line[], changes: ItemQuantity[]): Line[] {
-	const lowered = new Map<string, number>();
-	for (const { itemId, qty } of mergeLines(changes)) {
-		const field = `lines.${changes.findIndex((change) => change.itemId === itemId)}`;
-		const line = requested.find((candidate) => candidate.itemId === itemId);
-		if (!line) throw invalid({ [`${field}.itemId`]: "This item is not on the request." });
-		if (qty > line.qty) {
-			throw invalid({
-				[`${field}.qty`]: `${line.name}: approve no more than the ${line.qty} requested.`,
-			});
-		}
-		lowered.set(itemId, qty);
-	}
+	const lowered = quantitiesWithin(
+		requested,
+		changes,
+		(line) => line.qty,
+		(limit) => `approve no more than the ${limit} requested.`,
+	);
 	const approved = requested.map((line) => ({
 		...line,
 		qty: lowered.get(line.itemId) ?? line.qty,
@@ -62,15 +48,15 @@ export async function takeStock(
 ) {
 	const lines = asApproved(await lockLines(context.db, request.id), body.lines ?? []);
 	requireStock(lines);
-	await sql`
-		update supply_lines line set approved_qty = approved.qty
-		from unnest(${lines.map((line) => line.itemId)}::uuid[], ${lines.map((line) => line.qty)}::int[])
-			approved (item_id, qty)
-		where line.request_id = ${request.id} and line.item_id = approved.item_id
-	`.execute(context.db);
+	await updateLines(
+		context.db,
+		request.id,
+		sql`approved_qty = given.qty, unit_cost = given.unit_cost`,
+		lines,
+	);
 	await moveStock(
 		context,
-		{ kind: "approval", requestId: request.id },
-		lines.map(({ itemId, qty }) => ({ itemId, delta: -qty, pickupDelta: qty })),
+		{ kind: "approval", request },
+		lines.map(({ itemId, qty, unitCost }) => ({ itemId, delta: -qty, pickupDelta: qty, unitCost })),
 	);
 }

@@ -1,4 +1,10 @@
-import { type QueryOf, type Routes, routes, type SupplyItem } from "@purser/contract";
+import {
+	barcodeSpellings,
+	type QueryOf,
+	type Routes,
+	routes,
+	type SupplyItem,
+} from "@purser/contract";
 import { sql } from "kysely";
 
 import {
@@ -8,16 +14,11 @@ import {
 	hasChanges,
 	type OrgDb,
 	readCursor,
+	Refusal,
 	toPage,
 } from "../../platform";
-import { listMovements, moveStock } from "./ledger";
-
-const selectItem = (db: OrgDb, id: string) =>
-	db.selectFrom("supplyItems").selectAll().where("id", "=", id);
-
-async function readItem(db: OrgDb, id: string): Promise<SupplyItem> {
-	return found(await selectItem(db, id).executeTakeFirst(), "item");
-}
+import { exactCost, readItem, selectItem } from "./items";
+import { moveStock } from "./ledger";
 
 async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>) {
 	const { q, category = null, ids = null, cursor, limit } = query;
@@ -27,6 +28,22 @@ async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>)
 			search_patterns(${q || null}), ${category}, ${ids}, ${afterSearch}, ${afterId}, ${limit + 1})
 	`.execute(db);
 	return toPage(rows, limit, (item) => [item.search, item.id]);
+}
+
+/** A shelf label holds the item's code, so a code wins over another item's barcode. */
+async function findItem(db: OrgDb, scanned: string): Promise<SupplyItem> {
+	const listed = db
+		.selectFrom("supplyItems")
+		.selectAll()
+		.where(sql<boolean>`not archived`);
+	const codeKey = sql<string>`(select lower(${scanned}::text collate "und-x-icu")) collate "C"`;
+	const item =
+		(await listed.where("codeKey", "=", codeKey).executeTakeFirst()) ??
+		(await listed
+			.where("barcode", "=", sql<string>`any (${barcodeSpellings(scanned)})`)
+			.executeTakeFirst());
+	if (!item) throw new Refusal(404, "not_found", "No item has this code or barcode.");
+	return item;
 }
 
 async function archiveItem(db: OrgDb, id: string) {
@@ -51,28 +68,33 @@ async function archiveItem(db: OrgDb, id: string) {
 
 export const catalogHandlers = [
 	handle(routes.listSupplyItems, ({ db, query }) => searchItems(db, query)),
+	handle(routes.findSupplyItem, ({ db, query }) => findItem(db, query.code)),
 	handle(routes.createSupplyItem, async (call) => {
-		const { stock, code, ...details } = call.body;
+		const { stock, code, unitCost, ...details } = call.body;
 		const { id } = await call.db
 			.insertInto("supplyItems")
-			.values({ ...details, code: code ?? sql`next_item_code()` })
+			.values({
+				...details,
+				unitCost: exactCost(call.org, unitCost),
+				code: code ?? sql`next_item_code()`,
+			})
 			.returning("id")
 			.executeTakeFirstOrThrow();
 		await moveStock(call, { kind: "opening" }, [{ itemId: id, delta: stock }]);
 		return readItem(call.db, id);
 	}),
 	handle(routes.getSupplyItem, ({ db, params }) => readItem(db, params.id)),
-	handle(routes.updateSupplyItem, async ({ db, params, body }) => {
+	handle(routes.updateSupplyItem, async ({ db, org, params, body }) => {
 		// An item always has a code, so an emptied one stays as it was.
-		const changes = { ...body, code: body.code ?? undefined };
+		const changes = {
+			...body,
+			code: body.code ?? undefined,
+			unitCost: exactCost(org, body.unitCost),
+		};
 		if (hasChanges(changes)) {
 			await db.updateTable("supplyItems").set(changes).where("id", "=", params.id).execute();
 		}
 		return readItem(db, params.id);
 	}),
 	handle(routes.archiveSupplyItem, ({ db, params }) => archiveItem(db, params.id)),
-	handle(routes.listStockMovements, async ({ db, params, query }) => {
-		const item = await readItem(db, params.id);
-		return listMovements(db, item.id, query);
-	}),
 ];

@@ -1,8 +1,11 @@
 import { type BodyOf, exceedsStock, mergeLines, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { invalid, type MemberContext } from "../../platform";
+import { invalid, type MemberContext, randomCode } from "../../platform";
 import { submitRequest } from "../requests";
+import { selectItems } from "./items";
+
+const pickupCodeLength = 8;
 
 /** Checks stock but takes none: that happens on approval. */
 export async function submitSupplyRequest(
@@ -12,11 +15,8 @@ export async function submitSupplyRequest(
 	const { db } = context;
 	const lines = mergeLines(body.lines);
 	const itemIds = lines.map((line) => line.itemId);
-	const items = await db
-		.selectFrom("supplyItems")
+	const items = await selectItems(db, itemIds)
 		.select(["id", "name", "stock", "archived"])
-		.where("id", "=", sql<string>`any (${itemIds})`)
-		.orderBy("id")
 		// Keeps the items from being archived meanwhile, and holds up no approval.
 		.forKeyShare()
 		.execute();
@@ -37,7 +37,9 @@ export async function submitSupplyRequest(
 	const title = itemOf(itemIds[0])?.name ?? body.reason;
 	return submitRequest(context, { kind: "supply", title, partCount: lines.length }, (requestId) =>
 		sql`
-			with saved as (insert into supply_requests (request_id, reason) values (${requestId}, ${body.reason}))
+			with saved as (
+				insert into supply_requests (request_id, reason, pickup_code)
+				values (${requestId}, ${body.reason}, ${randomCode(pickupCodeLength)}))
 			insert into supply_lines (request_id, item_id, qty, position)
 			select ${requestId}, *
 			from unnest(${itemIds}::uuid[], ${lines.map((line) => line.qty)}::int[]) with ordinality

@@ -12,6 +12,11 @@ declare module "../../platform/database" {
 			category: SupplyCategory;
 			unit: string;
 			icon: Generated<SupplyIcon>;
+			barcode: string | null;
+			description: string | null;
+			shelf: string | null;
+			unitCost: string | null;
+			reorderLevel: number | null;
 			/** Written by `moveStock` alone, as is `awaitingPickup`. */
 			stock: GeneratedAlways<number>;
 			awaitingPickup: GeneratedAlways<number>;
@@ -19,13 +24,16 @@ declare module "../../platform/database" {
 			search: GeneratedAlways<string>;
 			codeKey: GeneratedAlways<string>;
 		};
-		supplyRequests: { requestId: string; reason: string };
+		supplyRequests: { requestId: string; reason: string; pickupCode: string };
 		supplyLines: {
 			requestId: string;
 			itemId: string;
 			position: number;
 			qty: number;
 			approvedQty: number | null;
+			handedQty: number | null;
+			returnedQty: Generated<number>;
+			unitCost: string | null;
 		};
 		stockMovements: {
 			id: GeneratedAlways<number>;
@@ -34,7 +42,14 @@ declare module "../../platform/database" {
 			delta: number;
 			pickupDelta: number;
 			stockAfter: number;
+			unitCost: string | null;
+			costBefore: string | null;
 			requestId: string | null;
+			recipientId: string | null;
+			departmentId: string | null;
+			used: GeneratedAlways<number>;
+			note: string | null;
+			reversesId: number | null;
 			actorId: string | null;
 			at: Instant;
 		};
