@@ -43,7 +43,16 @@ export const supplies = {
 		noneHint: "Every change in stock will be listed here",
 		earlier: "Show earlier movements",
 		left: "{{stock}} left",
-		kind: { opening: "Opening stock", approval: "Approved", handover: "Handed over" },
+		kind: {
+			opening: "Opening stock",
+			delivery: "Delivery",
+			approval: "Approved",
+			handover: "Handed over",
+			release: "Released",
+			return: "Returned",
+			count: "Count",
+			reversal: "Reversal",
+		},
 	},
 	cart: {
 		title: "Your request",
