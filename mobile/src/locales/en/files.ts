@@ -1,1 +1,19 @@
-export const files = {};
+export const files = {
+	camera: "Camera",
+	library: "Library",
+	cameraDenied: "Purser may not use the camera. Allow it in Settings, or pick from the library.",
+	settings: "Settings",
+	pickFailed: "That photo couldn't be opened. Try another.",
+	uploading: "Uploading photo",
+	uploadAgain: "Upload photo again",
+	uploadFailed: "{{reason}} Tap the photo to upload it again.",
+	photo: "Photo",
+	photoOf: "Photo {{number}} of {{total}}",
+	open: "Open photo {{number}}",
+	remove: "Remove photo {{number}}",
+	previous: "Previous photo",
+	next: "Next photo",
+	zoomIn: "Zoom in",
+	zoomOut: "Zoom out",
+	close: "Close",
+};
