@@ -1,1 +1,2 @@
-export const accountRoutes = {};
+export type { AccountEntry, Payable, StaffAccount } from "./account";
+export * from "./routes";

@@ -1,3 +1,44 @@
-import type { ServerModule } from "../../platform";
+import "./tables";
 
-export const accountsModule: ServerModule = { handlers: [] };
+import { Big, routes } from "@purser/contract";
+
+import { conflict, handle, type ServerModule } from "../../platform";
+import { listAccounts, listEntries, readAccount, readOverview, setCreditLimit } from "./balances";
+import { recordingHandlers } from "./recording";
+
+export { amountOrZero, spellAmount } from "./amounts";
+export { chargeAccount } from "./charge";
+
+export const accountsModule: ServerModule = {
+	handlers: [
+		handle(routes.getMyAccount, (call) => readAccount(call, call.actor.id)),
+		handle(routes.listMyAccountEntries, (call) => listEntries(call, call.actor.id, call.query)),
+		handle(routes.listStaffAccounts, (call) => listAccounts(call, call.query)),
+		handle(routes.getAccountsOverview, readOverview),
+		handle(routes.setCreditLimit, (call) => setCreditLimit(call, call.body.creditLimit)),
+		handle(routes.getStaffAccount, (call) => readAccount(call, call.params.id)),
+		handle(routes.listAccountEntries, async (call) => {
+			const account = await readAccount(call, call.params.id);
+			return listEntries(call, account.id, call.query);
+		}),
+		...recordingHandlers,
+	],
+	constraints: {
+		paid_once: conflict("already_paid", "This has already been paid."),
+		payroll_reference_once: conflict(
+			"already_imported",
+			"Someone has just imported some of these deductions. Check the file again.",
+		),
+	},
+	isOwedMoneyBy: async (context, memberId) =>
+		new Big((await readAccount(context, memberId)).balance).lt(0),
+	async hasRecordedMoney({ db }) {
+		const recorded = await db
+			.selectFrom("accountEntries")
+			.select("amount")
+			.unionAll(db.selectFrom("creditLimits").select("amount").where("amount", ">", "0"))
+			.limit(1)
+			.executeTakeFirst();
+		return recorded !== undefined;
+	},
+};

@@ -1,0 +1,2 @@
+export { PayButton } from "./pay-button.component";
+export { useMoney } from "./use-money";
