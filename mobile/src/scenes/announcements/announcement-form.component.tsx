@@ -1,0 +1,70 @@
+import { type AnnouncementDetail, routes } from "@purser/contract";
+import { useTranslation } from "react-i18next";
+
+import {
+	Card,
+	FormScreen,
+	Loaded,
+	RecordField,
+	showDone,
+	TextField,
+	useRecordForm,
+} from "../../components";
+import { type SceneProps, useStackNavigation } from "../../navigation/stack-params";
+import { useRecord } from "../../store/queries";
+
+function AnnouncementForm({ announcement }: { announcement?: AnnouncementDetail }) {
+	const { t } = useTranslation(["announcements", "common"]);
+	const navigation = useStackNavigation();
+	const { id, title = "", body = "", audience = [], departments } = announcement ?? {};
+	const form = useRecordForm(
+		{ create: routes.publishAnnouncement, update: routes.updateAnnouncement },
+		{
+			id,
+			defaults: { title, body, audience },
+			onDone() {
+				showDone(t(id ? "form.saved" : "form.published"));
+				navigation.goBack();
+			},
+		},
+	);
+
+	return (
+		<FormScreen
+			title={t(id ? "edit" : "form.new")}
+			form={form}
+			submitLabel={t(id ? "common:save" : "form.publish")}
+		>
+			<Card>
+				<TextField form={form} name="title" label={t("form.title")} />
+				<TextField form={form} name="body" label={t("form.body")} multiline />
+				<RecordField
+					form={form}
+					name="audience"
+					label={t("form.audience")}
+					hint={t("form.audienceHint")}
+					several
+					noneLabel={t("everyone")}
+					known={departments}
+					source={{
+						route: routes.listDepartments,
+						describe: ({ name }) => ({ title: name, icon: "account-group-outline" }),
+					}}
+				/>
+			</Card>
+		</FormScreen>
+	);
+}
+
+export function NewAnnouncementScene() {
+	return <AnnouncementForm />;
+}
+
+export function EditAnnouncementScene({ route: { params } }: SceneProps<"EditAnnouncement">) {
+	const { t } = useTranslation("announcements");
+	return (
+		<Loaded query={useRecord(routes.getAnnouncement, { params })} title={t("edit")}>
+			{(announcement) => <AnnouncementForm announcement={announcement} />}
+		</Loaded>
+	);
+}
