@@ -3,6 +3,7 @@ import { z } from "zod";
 import { authRoutes } from "./auth";
 import { type BodyOf, route } from "./core";
 import { homeRoutes } from "./home";
+import { notificationRoutes } from "./notifications";
 import { peopleRoutes } from "./people";
 import { type RequestAction, requestRoutes } from "./requests";
 import { supplyRoutes } from "./supplies";
@@ -31,6 +32,7 @@ export const routes = {
 	}),
 	...authRoutes,
 	...peopleRoutes,
+	...notificationRoutes,
 	...homeRoutes,
 	...requestRoutes,
 	...supplyRoutes,

@@ -65,10 +65,13 @@ begin
 end $$;
 
 -- The restricted role may add jobs, but not read the queue.
-create function enqueue_job(task text, payload json) returns void
+create function enqueue_jobs(task text, payloads json[], priority int) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-	perform graphile_worker.add_job(task, payload);
+	if cardinality(payloads) = 0 then return; end if;
+	perform graphile_worker.add_jobs(array(
+		select (task, payload, null, null, null, null, priority, null)::graphile_worker.job_spec
+		from unnest(payloads) payload));
 end $$;
 
 create table budgets (

@@ -29,12 +29,14 @@ create table request_events (
 	action text not null,
 	status text not null,
 	actor_id uuid,
+	on_behalf_of_id uuid,
 	note text,
 	self_decided boolean not null default false,
 	at timestamptz not null,
 	primary key (org_id, request_id, id),
 	foreign key (org_id, request_id) references requests,
-	foreign key (org_id, actor_id) references members
+	foreign key (org_id, actor_id) references members,
+	foreign key (org_id, on_behalf_of_id) references members
 );
 call isolate('request_events');
 call append_only('request_events');
@@ -46,6 +48,26 @@ select d.id as department_id, m.id, m.name
 from departments d
 join members m on m.org_id = d.org_id and m.id = d.approver_id
 where m.active and m.auth_subject is not null and m.roles && '{approver,admin}';
+
+create table stand_ins (
+	org_id uuid not null default current_org(),
+	member_id uuid not null,
+	stand_in_id uuid not null,
+	first_day date not null,
+	last_day date not null check (last_day >= first_day),
+	primary key (org_id, member_id),
+	foreign key (org_id, member_id) references members,
+	foreign key (org_id, stand_in_id) references members
+);
+create index on stand_ins (org_id, stand_in_id);
+call isolate('stand_ins');
+
+create view able_stand_ins with (security_invoker) as
+select s.member_id, 'admin' = any (away.roles) as for_admin, s.first_day, s.last_day, m.id, m.name
+from stand_ins s
+join members away on away.org_id = s.org_id and away.id = s.member_id
+join members m on m.org_id = s.org_id and m.id = s.stand_in_id
+where away.active and m.active and m.roles && '{approver,admin}';
 
 create function move_undecided_requests() returns trigger language plpgsql as $$
 begin

@@ -27,6 +27,8 @@ const timelineEntry = z.object({
 	/** Null for a step that the server took by itself. */
 	actorId: z.string().nullable(),
 	actorName: z.string().nullable(),
+	/** The approver whom the actor stood in for. */
+	onBehalfOfName: z.string().nullable(),
 	note: z.string().nullable(),
 	/** The requester decided, because nobody else could. */
 	selfDecided: z.boolean(),

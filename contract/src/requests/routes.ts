@@ -3,7 +3,8 @@ import { z } from "zod";
 import { type Access, named, optionalText, pageOf, route, searchQuery, text } from "../core";
 import { approveBody, completeBody, requestDetail } from "./kinds";
 import { requestSummary } from "./request";
-import { type RequestAction, requestKinds } from "./workflow";
+import { standInRoutes } from "./stand-in";
+import { type RequestAction, requestKinds, requestStatuses } from "./workflow";
 
 /** Declares the route of a workflow step. The server serves every such route by itself. */
 export const stepRoute = <const Action extends RequestAction, Body extends z.ZodType>(
@@ -27,6 +28,7 @@ export const requestRoutes = {
 		query: searchQuery.extend({
 			view: z.enum(["mine", "todo"]).default("mine"),
 			kind: z.enum(requestKinds).optional(),
+			status: z.enum(requestStatuses).optional(),
 		}),
 		response: pageOf(requestSummary),
 	}),
@@ -45,8 +47,10 @@ export const requestRoutes = {
 		response: z.object({
 			goesTo: z.enum(["approver", "admins", "self"]),
 			approver: named.nullable(),
+			standInName: z.string().nullable(),
 		}),
 	}),
+	...standInRoutes,
 	approveRequest: stepRoute("approve", {
 		summary: "Approve a request",
 		access: ["approver"],

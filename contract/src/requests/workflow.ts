@@ -56,6 +56,8 @@ export interface Workflow {
 	/** Starts each request's number, as in SUP-0142. */
 	prefix: string;
 	steps: readonly Step[];
+	/** The kind's own words for mail to the requester, as in "SUP-0142 is ready for pickup". */
+	news?: Partial<Record<RequestAction, string>>;
 	/** Parties who take no step, but find the request under Mine. */
 	sharedWith?: readonly Party[];
 }

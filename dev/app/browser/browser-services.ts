@@ -5,6 +5,7 @@ import type { DeviceServices } from "@purser/mobile/src/services/device-services
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { apiUrl } from "../api-url";
+import { createPollingNotifier } from "../polling-notifier";
 import { browserDocuments } from "./documents";
 import { browserPhotos } from "./photos";
 import { browserMaps } from "./maps";
@@ -17,5 +18,6 @@ export const browserServices: DeviceServices = {
 	photos: browserPhotos,
 	maps: browserMaps,
 	tripLocation: browserTripLocation,
+	createNotifier: createPollingNotifier,
 	tokenStore: tokenStoreIn(AsyncStorage),
 };

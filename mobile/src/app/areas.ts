@@ -14,6 +14,7 @@ import { dormitoryArea } from "../scenes/dormitory/dormitory.area";
 import { canteenArea } from "../scenes/canteen/canteen.area";
 import { announcementsArea } from "../scenes/announcements/announcements.area";
 import { adminArea } from "../scenes/admin/admin.area";
+import { notificationsArea } from "../scenes/notifications/notifications.area";
 import type { Area } from "./area";
 
 /** In the order of their tiles and prompts on Home. */
@@ -33,5 +34,6 @@ export const areas: readonly Area[] = [
 	dormitoryArea,
 	canteenArea,
 	announcementsArea,
+	notificationsArea,
 	adminArea,
 ];

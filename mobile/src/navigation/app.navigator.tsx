@@ -15,6 +15,8 @@ import { JoinScene } from "../scenes/auth/join.component";
 import { SignInScene } from "../scenes/auth/sign-in.component";
 import { MembershipContext } from "../store/session";
 import { useAppSelector } from "../store/store";
+import { guardScreen } from "./crash-guard.component";
+import { NotifierMessages } from "./notifier-messages.component";
 import { headerOptions } from "./header-options";
 import type { StackParamList } from "./stack-params";
 import { TabsNavigator, tabsOf } from "./tabs.navigator";
@@ -69,6 +71,7 @@ export function AppNavigator() {
 		<MembershipContext value={membership}>
 			<NavigationContainer theme={useNavigationTheme()} linking={linking} onReady={hideSplash}>
 				<Stack.Navigator
+					screenLayout={guardScreen}
 					screenOptions={{ ...headerOptions, headerBackButtonDisplayMode: "minimal" }}
 				>
 					{membership ? (
@@ -84,6 +87,7 @@ export function AppNavigator() {
 						<Stack.Screen name="SignIn" component={SignInScene} options={noHeader} />
 					)}
 				</Stack.Navigator>
+				{membership && <NotifierMessages />}
 			</NavigationContainer>
 		</MembershipContext>
 	);

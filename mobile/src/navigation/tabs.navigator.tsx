@@ -8,6 +8,7 @@ import { HomeScene } from "../scenes/home/home.component";
 import { MeScene } from "../scenes/me/me.component";
 import { RequestsScene } from "../scenes/requests/requests.component";
 import { isFor, useMembership } from "../store/session";
+import { guardScreen } from "./crash-guard.component";
 import { headerOptions } from "./header-options";
 import type { TabParamList } from "./stack-params";
 import { TabBar } from "./tab-bar.component";
@@ -26,6 +27,7 @@ export function TabsNavigator() {
 	const membership = useMembership();
 	return (
 		<Tabs.Navigator
+			screenLayout={guardScreen}
 			tabBar={(props) => <TabBar {...props} />}
 			screenOptions={{ ...headerOptions, headerRightContainerStyle: { paddingEnd: 4 } }}
 		>

@@ -1,3 +1,5 @@
+import type { ApiClient } from "./api/api-client.service";
+import type { Notifier } from "./notifier";
 import type { TokenStore } from "./api/token-store";
 import type { Documents } from "./documents/documents";
 import type { Photos } from "./photos/photos";
@@ -12,4 +14,6 @@ export interface DeviceServices {
 	maps: Maps;
 	tripLocation: TripLocation;
 	tokenStore: TokenStore;
+	/** Absent in production, where there is no push service and people hear of things by mail. */
+	createNotifier?: (client: ApiClient) => Notifier;
 }

@@ -48,9 +48,11 @@ export function useMembership(): Membership {
 
 /** Who gets to see a tile, a tab or a link. */
 export interface Audience {
-	module?: ModuleName;
+	/** Of several, any one will do. */
+	module?: ModuleName | readonly ModuleName[];
 	roles?: readonly Role[];
 }
 
 export const isFor = ({ member, org }: Membership, { module, roles }: Audience): boolean =>
-	(!module || org.enabledModules.includes(module)) && (!roles || actsAs(member, ...roles));
+	(!module || [module].flat().some((name) => org.enabledModules.includes(name))) &&
+	(!roles || actsAs(member, ...roles));

@@ -9,3 +9,4 @@ export * from "./refusal";
 export * from "./require-module";
 export { randomCode, tidyCode } from "./secrets";
 export * from "./org-values";
+export * from "./enqueue";

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from "fastify";
 import { Logger, run, type Runner, runOnce, type TaskList } from "graphile-worker";
+import { sql } from "kysely";
 import type pg from "pg";
 
 import type { System } from "./context";
@@ -50,4 +51,12 @@ export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogg
 			await runner?.stop();
 		},
 	};
+}
+
+/** No job of ours takes a minute, and a killed server's would stay locked for 4 hours. */
+export async function freeAbandonedJobs({ ownerDb }: System): Promise<void> {
+	await sql`
+		select graphile_worker.force_unlock_workers(array(
+			select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'))
+	`.execute(ownerDb);
 }

@@ -5,6 +5,7 @@ import { sweepBudgets } from "./budgets";
 import type { ServerModule } from "./context";
 import { handle } from "./http/handler";
 import { sweepIdempotencyKeys } from "./http/idempotency";
+import { freeAbandonedJobs } from "./jobs";
 
 export const platformModule: ServerModule = {
 	handlers: [
@@ -13,5 +14,5 @@ export const platformModule: ServerModule = {
 			return { status: "ok" as const };
 		}),
 	],
-	sweeps: [sweepBudgets, sweepIdempotencyKeys],
+	sweeps: [sweepBudgets, sweepIdempotencyKeys, freeAbandonedJobs],
 };

@@ -22,13 +22,24 @@ export function showDone(title: string): void {
 	flash({ tone: "done", title }, 2.5);
 }
 
-export function showFailure(failure: Failure, retry?: () => void): void {
-	const onPress = () => {
+const closingButton = (label: string, action: () => void) => ({
+	label,
+	onPress() {
 		hideMessage();
-		retry?.();
-	};
-	const button = retry && isPassing(failure) ? { label: t("retry"), onPress } : undefined;
+		action();
+	},
+});
+
+export function showFailure(failure: Failure, retry?: () => void): void {
+	const button = retry && isPassing(failure) ? closingButton(t("retry"), retry) : undefined;
 	flash({ tone: "refused", title: failureText(failure), button }, 8);
+}
+
+export function showNews(title: string, text: string, open: () => void): void {
+	flash(
+		{ tone: "info", icon: "bell-outline", title, text, button: closingButton(t("open"), open) },
+		5,
+	);
 }
 
 function FlashNotice({ message }: MessageComponentProps) {

@@ -2,6 +2,7 @@ import { routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { Avatar, Row, RowCard, Section } from "../../components";
+import { joinParts } from "../../locales/format";
 import { useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
 
@@ -20,7 +21,10 @@ export function GoesTo() {
 					<Row
 						leading={<Avatar name={data.approver.name} />}
 						title={data.approver.name}
-						subtitle={t("goesTo.approverOf", { department: member.departmentName })}
+						subtitle={joinParts(
+							t("goesTo.approverOf", { department: member.departmentName }),
+							data.standInName && t("goesTo.standIn", { name: data.standInName }),
+						)}
 					/>
 				) : (
 					<Row

@@ -8,7 +8,21 @@ import { useOpen } from "../../navigation/stack-params";
 import { StatusChip } from "./status-chip.component";
 import { useRequestView } from "./use-request-view";
 
-export const RequestRow = memo(function RequestRow({ request }: { request: RequestSummary }) {
+interface RequestRowProps {
+	request: RequestSummary;
+	/** Why something could not be done with it. */
+	problem?: string;
+	checked?: boolean;
+	/** In place of opening the request. */
+	onPress?: () => void;
+}
+
+export const RequestRow = memo(function RequestRow({
+	request,
+	problem,
+	checked,
+	onPress,
+}: RequestRowProps) {
 	const view = useRequestView(request.kind);
 	const open = useOpen();
 	const when = request.startsAt ? formatMoment(request.startsAt) : formatAgo(request.createdAt);
@@ -16,7 +30,8 @@ export const RequestRow = memo(function RequestRow({ request }: { request: Reque
 		<Row
 			icon={view.icon}
 			title={view.title(request)}
-			onPress={() => open(["Request", { id: request.id }])}
+			checked={checked}
+			onPress={onPress ?? (() => open(["Request", { id: request.id }]))}
 			subtitle={
 				<View style={styles.lines}>
 					<Text variant="caption">{joinParts(request.requesterName, when)}</Text>
@@ -24,6 +39,11 @@ export const RequestRow = memo(function RequestRow({ request }: { request: Reque
 						<StatusChip request={request} />
 						<Text variant="caption">{request.number}</Text>
 					</Inline>
+					{!!problem && (
+						<Text variant="caption" color="refused">
+							{problem}
+						</Text>
+					)}
 				</View>
 			}
 		/>

@@ -36,7 +36,9 @@ export function Timeline({ request, stagesAhead = [], eventTitles }: TimelinePro
 		...(setbacks[entry.action] ?? taken),
 		title: eventTitles?.[entry.action] ?? t(`event.${entry.action}`),
 		notes: [
-			entry.actorName ?? t("automatic"),
+			entry.onBehalfOfName
+				? t("standIn.for", { name: entry.actorName, away: entry.onBehalfOfName })
+				: (entry.actorName ?? t("automatic")),
 			entry.selfDecided && t("selfDecided"),
 			// The reason for a rejection already stands at the top of the screen.
 			entry.action !== "reject" && entry.note,

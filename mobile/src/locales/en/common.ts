@@ -32,6 +32,11 @@ export const common = {
 	nextMonth: "Next month",
 	nothingToChoose: "Nothing to choose from",
 	nothingToChooseHint: "An administrator can add what is missing.",
+	open: "Open",
+	crash: {
+		title: "This screen ran into a problem",
+		text: "Everything that you saved is safe. Go back, or try it again.",
+	},
 	choose: "Choose",
 	moreActions: "More actions",
 	loading: "Loading",

@@ -2,6 +2,7 @@ import { auth } from "./auth";
 import { common } from "./common";
 import { home } from "./home";
 import { me } from "./me";
+import { notifications } from "./notifications";
 import { requests } from "./requests";
 import { supplies } from "./supplies";
 import { files } from "./files";
@@ -27,6 +28,7 @@ export const en = {
 	common,
 	home,
 	me,
+	notifications,
 	requests,
 	supplies,
 	files,

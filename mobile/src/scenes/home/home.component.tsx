@@ -42,6 +42,10 @@ export function HomeScene() {
 			</RowCard>
 			<TileGrid title={t("services")} tiles={tiles.filter((tile) => !tile.roles)} home={home} />
 			<TileGrid title={t("work")} tiles={tiles.filter((tile) => tile.roles)} home={home} />
+			{home &&
+				areas.map(
+					({ HomeSection }, index) => HomeSection && <HomeSection key={index} home={home} />,
+				)}
 		</ScrollScreen>
 	);
 }

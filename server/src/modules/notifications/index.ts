@@ -1,38 +1,39 @@
-import type { NotificationTopic } from "@purser/contract";
-import { type Expression, sql } from "kysely";
+import { type NotificationSettings, notificationTopics, routes } from "@purser/contract";
+import { sql } from "kysely";
 
-import type { Mail, OrgContext, ServerModule, System } from "../../platform";
+import { handle, type ServerModule } from "../../platform";
+import { deliver } from "./notify";
 
-interface Notification {
-	topic: NotificationTopic;
-	/** Members' ids, or a query that selects them, such as `holdersOf(db, "dispatcher")`. */
-	to: readonly string[] | Expression<unknown>;
-	subject: string;
-	text: string;
-}
+export { type Notification, notify, queueMail } from "./notify";
 
-/**
- * Queues mail, or an SMS for those with only a phone, in the event's own transaction. Nobody is told
- * of their own doing, or of a topic that they have switched off.
- */
-export async function notify(
-	{ db, org, actor }: OrgContext,
-	{ topic, to, subject, text }: Notification,
-): Promise<void> {
-	const signed = `${text}\n\n${org.name}, through Purser`;
-	await sql`
-		select count(enqueue_job('deliver', json_build_object(
-			'to', coalesce(email, phone), 'subject', ${subject}::text, 'text', ${signed}::text)))
-		from members
-		where id = any (${"toOperationNode" in to ? sql`array${to}` : sql`${to}::uuid[]`})
-			and active and id is distinct from ${actor?.id ?? null}
-			and coalesce(email, phone) is not null and ${topic} <> all (muted_topics)
-	`.execute(db);
-}
+const settingsOf = ({ mutedTopics }: { mutedTopics: string[] }) =>
+	Object.fromEntries(
+		notificationTopics.map((topic) => [topic, !mutedTopics.includes(topic)]),
+	) as NotificationSettings;
 
-async function deliver({ messenger }: System, { to, subject, text }: Mail) {
-	if (to.includes("@")) await messenger.sendMail({ to, subject, text });
-	else await messenger.sendSms?.({ to, text: `Purser: ${subject}` });
-}
-
-export const notificationsModule: ServerModule = { handlers: [], tasks: { deliver } };
+export const notificationsModule: ServerModule = {
+	handlers: [
+		handle(routes.getNotificationSettings, ({ db, actor }) =>
+			db
+				.selectFrom("members")
+				.select("mutedTopics")
+				.where("id", "=", actor.id)
+				.executeTakeFirstOrThrow()
+				.then(settingsOf),
+		),
+		handle(routes.updateNotificationSettings, ({ db, actor, body }) => {
+			const switched = (on: boolean) => notificationTopics.filter((topic) => body[topic] === on);
+			return db
+				.updateTable("members")
+				.set({
+					mutedTopics: sql`array(
+						select unnest(muted_topics || ${switched(false)}::text[]) except select unnest(${switched(true)}::text[]))`,
+				})
+				.where("id", "=", actor.id)
+				.returning("mutedTopics")
+				.executeTakeFirstOrThrow()
+				.then(settingsOf);
+		}),
+	],
+	tasks: { deliver },
+};

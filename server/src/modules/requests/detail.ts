@@ -5,13 +5,14 @@ import { found, type MemberContext, notFound, requireModule } from "../../platfo
 import { kindNamed } from "./kind";
 import { selectRequests } from "./lists";
 import { partiesOf } from "./parties";
-import { isRoutedTo } from "./routing";
+import { isOwnDecision, standsInFor } from "./routing";
 
 const timeline = sql<TimelineEntry[]>`(
 	select json_agg(json_build_object(
 		'action', e.action, 'status', e.status, 'at', iso(e.at), 'note', e.note,
 		'selfDecided', e.self_decided, 'actorId', e.actor_id,
-		'actorName', (select name from members where id = e.actor_id)
+		'actorName', (select name from members where id = e.actor_id),
+		'onBehalfOfName', (select name from members where id = e.on_behalf_of_id)
 	) order by e.id)
 	from request_events e where e.request_id = r.id)`.as("timeline");
 
@@ -29,7 +30,11 @@ export async function readRequest(context: MemberContext, id: string) {
 			"approver.id as approverId",
 			"approver.name as approverName",
 		])
-		.select([timeline, isRoutedTo(context).as("routedToCaller")])
+		.select([
+			timeline,
+			isOwnDecision(context).as("isOwnDecision"),
+			standsInFor(context).as("standsInFor"),
+		])
 		.where("r.id", "=", id)
 		.executeTakeFirst();
 	const request = found(row, "request");

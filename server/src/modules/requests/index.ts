@@ -6,7 +6,8 @@ import { handle, type ServerModule } from "../../platform";
 import { requestDetail } from "./detail";
 import { countRequests, listRequests } from "./lists";
 import { whoDecides } from "./routing";
-import { takeStep } from "./workflow";
+import { standInHandlers } from "./stand-ins";
+import { followWithStep, takeStep } from "./workflow";
 
 export type { RequestKind, RequestRecord } from "./kind";
 export { selectRequests } from "./lists";
@@ -19,10 +20,24 @@ export const requestsModule: ServerModule = {
 	handlers: [
 		handle(routes.listRequests, (call) => listRequests(call, call.query)),
 		handle(routes.getRequest, (call) => requestDetail(call, call.params.id)),
-		handle(routes.getMyApprover, ({ db, actor }) => whoDecides(db, actor)),
+		handle(routes.getMyApprover, whoDecides),
+		...standInHandlers,
 		...stepRoutes.map((route) =>
 			handle(route, (call) => takeStep(call, call.params.id, route.action, call.body)),
 		),
 	],
 	home: countRequests,
+	async onMemberLeft(context, requesterId) {
+		const undecided = await context.db
+			.selectFrom("requests")
+			.select("id")
+			.where((eb) => eb.and({ requesterId, status: "submitted" }))
+			.orderBy("id")
+			.execute();
+		for (const { id } of undecided) {
+			await followWithStep(context, id, "cancel", {
+				reason: "The requester left the organisation.",
+			});
+		}
+	},
 };

@@ -46,10 +46,10 @@ function isMine(context: MemberContext) {
 }
 
 export function listRequests(context: MemberContext, query: QueryOf<Routes["listRequests"]>) {
-	const { view, kind, q } = query;
+	const { view, kind, status, q } = query;
 	const matching = selectRequests(context.db)
 		.where(view === "todo" ? isTodo(context) : isMine(context))
-		.where((eb) => eb.and({ "r.kind": kind }))
+		.where((eb) => eb.and({ "r.kind": kind, "r.status": status }))
 		.where(anyOf([matchesSearch("r.search", q), matchesSearch("requester.search", q)]));
 	return paginate(matching, query, ["r.createdAt", "r.id"], view === "todo" ? "asc" : "desc");
 }

@@ -5,7 +5,7 @@ import type { MemberContext } from "../../platform";
 import { kindNamed, type RequestKind, type RequestRecord } from "./kind";
 import { isRoutedTo } from "./routing";
 
-const isRole = (party: Party): party is Role => roles.includes(party as Role);
+export const isRole = (party: Party): party is Role => roles.includes(party as Role);
 
 /** For lists: a condition on `requests as r` that holds where the caller is this party. */
 export function partyCondition(
@@ -24,13 +24,14 @@ export function partyCondition(
 /** For one request: each party of its workflow that the caller is. */
 export async function partiesOf(
 	context: MemberContext,
-	request: RequestRecord & { routedToCaller: boolean | null },
+	request: RequestRecord & { isOwnDecision: boolean | null; standsInFor: string | null },
 ): Promise<Party[]> {
 	const { db, actor } = context;
 	const isRequester = request.requesterId === actor.id;
 	const answers: Partial<Record<Party, unknown>> = {
 		requester: isRequester,
-		decider: request.routedToCaller || (actsAs(actor, "admin") && !isRequester),
+		decider:
+			request.isOwnDecision || request.standsInFor || (actsAs(actor, "admin") && !isRequester),
 	};
 
 	const ownParties = Object.entries(kindNamed(context, request.kind).parties ?? {});

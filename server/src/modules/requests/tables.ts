@@ -26,10 +26,13 @@ declare module "../../platform/database" {
 			action: RequestAction;
 			status: RequestStatus;
 			actorId: string | null;
+			onBehalfOfId: string | null;
 			note: string | null;
 			selfDecided: Generated<boolean>;
 			at: Instant;
 		};
+		standIns: { memberId: string; standInId: string; firstDay: string; lastDay: string };
+		ableStandIns: { memberId: string; firstDay: string; lastDay: string; id: string; name: string };
 		departmentApprovers: { departmentId: string; id: string; name: string };
 	}
 }

@@ -14,6 +14,7 @@ import { conflict, forbidden, found, type MemberContext, type OrgContext } from 
 import { readRequest, requestDetail } from "./detail";
 import { kindNamed, registeredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
+import { mailAbout } from "./step-mail";
 
 interface NewRequest<Kind> {
 	kind: Kind;
@@ -29,7 +30,7 @@ export async function submitRequest<Kind extends RequestKindName>(
 	saveOwnFields: (requestId: string) => Promise<unknown>,
 ): Promise<RequestOf<Kind>> {
 	const { db, actor, now } = context;
-	const { id } = await db
+	const { id, number } = await db
 		.insertInto("requests")
 		.values({
 			...request,
@@ -40,13 +41,18 @@ export async function submitRequest<Kind extends RequestKindName>(
 			departmentId: actor.departmentId,
 			createdAt: now,
 		})
-		.returning("id")
+		.returning(["id", "number"])
 		.executeTakeFirstOrThrow();
 	await db
 		.insertInto("requestEvents")
 		.values({ requestId: id, action: "submit", status: "submitted", actorId: actor.id, at: now })
 		.execute();
 	await saveOwnFields(id);
+	await mailAbout(
+		context,
+		{ ...request, id, number, requesterId: actor.id, requesterName: actor.name },
+		{ action: "submit", from: null, to: "submitted", note: null },
+	);
 	return (await requestDetail(context, id)) as RequestOf<Kind>;
 }
 
@@ -74,6 +80,7 @@ async function applyStep(
 	request: RequestRecord,
 	step: Step,
 	body: { reason?: string | null },
+	onBehalfOfId: string | null = null,
 ) {
 	const { db, actor, now } = context;
 	const effect = kindNamed(context, request.kind).effects[step.action];
@@ -85,9 +92,16 @@ async function applyStep(
 		with moved as (
 			update requests set status = ${status}, waiting = ${isWaiting(workflows[request.kind], status)}
 			where id = ${request.id})
-		insert into request_events (request_id, action, status, actor_id, note, self_decided, at)
-		values (${request.id}, ${step.action}, ${status}, ${actor?.id ?? null}, ${note}, ${selfDecided}, ${now})
+		insert into request_events (request_id, action, status, actor_id, on_behalf_of_id, note, self_decided, at)
+		values (${request.id}, ${step.action}, ${status}, ${actor?.id ?? null}, ${onBehalfOfId},
+			${note}, ${selfDecided}, ${now})
 	`.execute(db);
+	await mailAbout(context, request, {
+		action: step.action,
+		from: request.status,
+		to: status,
+		note,
+	});
 }
 
 /** Takes a step for the caller, if it is theirs to take and the request's status allows it. */
@@ -111,7 +125,8 @@ export async function takeStep(
 		const status = request.status.replace(/[A-Z]/g, " $&").toLowerCase();
 		throw conflict("wrong_status", `That can't be done now: ${request.number} is ${status}.`);
 	}
-	await applyStep(context, request, step, body);
+	const asStandIn = step.by.includes("decider") && !request.isOwnDecision;
+	await applyStep(context, request, step, body, asStandIn ? request.standsInFor : null);
 	return requestDetail(context, id);
 }
 

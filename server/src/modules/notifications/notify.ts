@@ -1,0 +1,44 @@
+import type { NotificationTopic } from "@purser/contract";
+import { type Expression, sql } from "kysely";
+
+import { enqueue, type Mail, type OrgContext, type System } from "../../platform";
+
+export interface Notification {
+	topic: NotificationTopic;
+	/** Members' ids, or a query that selects them, such as `holdersOf(db, "dispatcher")`. */
+	to: readonly string[] | Expression<unknown>;
+	subject: string;
+	text: string;
+}
+
+const signed = ({ org }: OrgContext, text: string) => `${text}\n\n${org.name}, through Purser`;
+
+/**
+ * Queues mail, or an SMS for those with only a phone, in the event's own transaction. Nobody is told
+ * of their own doing, or of a topic that they have switched off.
+ */
+export async function notify(context: OrgContext, ...notifications: Notification[]): Promise<void> {
+	if (notifications.length === 0) return;
+	const messages = notifications.map(
+		({ topic, to, subject, text }) => sql`
+			select json_build_object('to', coalesce(email, phone), 'subject', ${subject}::text, 'text', ${signed(context, text)}::text)
+			from members
+			where id = any (${"toOperationNode" in to ? sql`array${to}` : sql`${to}::uuid[]`})
+				and active and id is distinct from ${context.actor?.id ?? null}
+				and coalesce(email, phone) is not null and ${topic} <> all (muted_topics)`,
+	);
+	// Mail to all staff must not hold up the mail that one person is waiting for.
+	const priority = notifications.some(({ topic }) => topic === "announcements") ? 1 : 0;
+	await sql`select enqueue_jobs('deliver', array(${sql.join(messages, sql` union all `)}), ${priority})`.execute(
+		context.db,
+	);
+}
+
+/** Queues mail to someone who is no member, such as a visitor. */
+export const queueMail = (context: OrgContext, mail: Mail): Promise<void> =>
+	enqueue(context, "deliver", { ...mail, text: signed(context, mail.text) });
+
+export async function deliver({ messenger }: System, { to, subject, text }: Mail): Promise<void> {
+	if (to.includes("@")) await messenger.sendMail({ to, subject, text });
+	else await messenger.sendSms?.({ to, text: `Purser: ${subject}` });
+}
