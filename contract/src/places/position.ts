@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { text } from "../core";
+import { anyText } from "../core";
 
 const latitude = z.number().min(-90).max(90);
 const longitude = z.number().min(-180).max(180);
@@ -21,10 +21,11 @@ export const maxPlaceLabelLength = 100;
 
 export const placeInput = z
 	.object({
-		label: text(maxPlaceLabelLength, "Pick or type a place."),
+		label: anyText(maxPlaceLabelLength),
 		lat: latitude.nullable().default(null),
 		lng: longitude.nullable().default(null),
 	})
+	.refine(({ label }) => label !== "", "Pick or type a place.")
 	.refine(({ lat, lng }) => (lat === null) === (lng === null), "Give both lat and lng, or neither.")
 	.meta({ examples: [{ label: "Central station", lat: 52.5251, lng: 13.3694 }] });
 
