@@ -1,6 +1,5 @@
 import { defineConfig } from "@playwright/test";
-
-import { chromiumOptions } from "./support/web-app";
+import { chromiumOptions } from "@purser/dev/server/chromium";
 
 export default defineConfig({
 	// KEEP_EXPORT=1 saves the export's time when only tests have changed.

@@ -1,6 +1,7 @@
 import type { OrgInput } from "@purser/contract";
 import { createOrg, createServer } from "@purser/server";
 
+import { printToPdf } from "./chromium";
 import { createTravelClock } from "./clock";
 import { createMailbox } from "./mailbox";
 import { type Hire, hire, joinWith } from "./staff";
@@ -8,6 +9,8 @@ import { type Hire, hire, joinWith } from "./staff";
 export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
 
 const messagesShown = 30;
+/** Room for a voucher that holds its receipts as data URLs. */
+const maxPrintBytes = 100 * 1024 * 1024;
 
 /** The real server on real PostgreSQL, with a mailbox for mail and SMS, and a clock that can be set. */
 export async function startDevServer(
@@ -25,6 +28,11 @@ export async function startDevServer(
 	});
 	server.http.get("/dev/mailbox", { schema: { hide: true } }, () =>
 		mailbox.messages.slice(-messagesShown).reverse(),
+	);
+	server.http.post<{ Body: string }>(
+		"/dev/print",
+		{ schema: { hide: true }, bodyLimit: maxPrintBytes },
+		({ body }) => printToPdf(body),
 	);
 	const site = { apiUrl: await server.http.listen(listenOn), mailbox };
 

@@ -3,10 +3,9 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 
-import type { Browser, BrowserContextOptions, LaunchOptions } from "@playwright/test";
+import type { Browser, BrowserContextOptions } from "@playwright/test";
 import type { Tokens } from "@purser/contract";
 import sirv from "sirv";
-import which from "which";
 
 import { expo, repoRoot } from "./commands";
 
@@ -16,25 +15,6 @@ export async function exportWebApp(): Promise<void> {
 	await expo("dev", ["export", "--platform", "web", "--output-dir", exportFolder], {
 		EXPO_PUBLIC_API_URL: undefined,
 	});
-}
-
-export function chromiumOptions(): LaunchOptions {
-	const onPath = ["chromium", "chromium-browser", "google-chrome"].map((name) =>
-		which.sync(name, { nothrow: true }),
-	);
-	const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((found) => found !== null);
-	if (!executablePath) throw new Error("Put Chromium on PATH, or set CHROMIUM_PATH.");
-	return {
-		executablePath,
-		args: [
-			"--disable-gpu",
-			"--disable-quic",
-			"--no-first-run",
-			"--disable-background-networking",
-			"--disable-component-update",
-			"--disable-sync",
-		],
-	};
 }
 
 /** Serves the exported app, which will talk to the API at this address. */
