@@ -45,7 +45,8 @@ test("the nearest place is the closest one inside the distance", async () => {
 	const gone = await admin.createSavedPlace({ body: { name: "Archived", position: gate } });
 	await admin.archiveSavedPlace({ params: gone });
 
-	const within = (metres) => inOrg(server.system, org.id, ({ db }) => nearestPlace(db, gate, metres));
+	const within = (metres) =>
+		inOrg(server.system, org.id, ({ db }) => nearestPlace(db, gate, metres));
 	expect((await within(300)).name).toBe("132 m");
 	expect(await within(100)).toBeUndefined();
 });
@@ -77,7 +78,10 @@ describe("areas", () => {
 
 	test("take only service staff as technician, and lose one who leaves", async () => {
 		const { admin, mei, elena, area } = await orgWithArea();
-		const refused = await admin.attempt.updateArea({ params: area, body: { technicianId: mei.id } });
+		const refused = await admin.attempt.updateArea({
+			params: area,
+			body: { technicianId: mei.id },
+		});
 		expect(refused.body.fields).toHaveProperty("technicianId");
 		await admin.deactivateMember({ params: elena });
 		expect((await admin.getArea({ params: area })).technicianId).toBeNull();
