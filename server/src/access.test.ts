@@ -4,6 +4,7 @@ import { actsAs, roles, routes } from "@purser/contract";
 import { loadSample } from "@purser/dev/server/sample";
 import { callerWith, serverForThisFile, signIn } from "@purser/test";
 import { exampleInput } from "@purser/test/support/example-input";
+import { rowsOfOrg } from "@purser/test/support/org-rows";
 import { describe, expect, test } from "vitest";
 
 const server = await serverForThisFile();
@@ -14,29 +15,8 @@ const rival = await server.foundOrg({ name: "Rival Ltd" });
 const outsider = await rival.hire({ name: "Outsider", roles });
 const withoutOrg = await signIn(server);
 
-const orgTables = await server.sql(`
-	select attrelid::regclass::text as name from pg_attribute join pg_class on oid = attrelid
-	where attname = 'org_id' and relkind = 'r' order by 1`);
-
-async function rowsOfSample() {
-	const selects = orgTables.map(
-		({ name }) =>
-			`(select json_agg(t order by t::text) from ${name} t where org_id = $1) as ${name}`,
-	);
-	const [tables] = await server.sql(`select ${selects.join()}`, [org.id]);
-	return tables;
-}
-
-const before = await rowsOfSample();
+const { tables: before, samples: targets } = await rowsOfOrg(server, org.id);
 const sampleIds = new Set(JSON.stringify(before).match(/[0-9a-f-]{36}/g));
-/** One record of each table and kind. */
-const targets = new Map(
-	Object.entries(before).flatMap(([table, rows]) =>
-		(rows ?? [])
-			.filter(({ id }) => sampleIds.has(id))
-			.map(({ id, kind }) => [`${table} ${kind}`, id]),
-	),
-);
 
 const colleagues = new Map();
 function colleagueWithout(access) {
@@ -97,5 +77,5 @@ describe.each(closedRoutes)("%s", (name, route) => {
 
 test("none of those calls changed the other organisation", async () => {
 	expect(targets.size).toBeGreaterThan(4);
-	expect(await rowsOfSample()).toEqual(before);
+	expect((await rowsOfOrg(server, org.id)).tables).toEqual(before);
 });

@@ -19,7 +19,9 @@ function exampleOf(schema, made) {
 			return Object.fromEntries(
 				Object.entries(schema.properties ?? {})
 					// Optional ids are filled in too, since those are what could point at another's record.
-					.filter(([name]) => schema.required?.includes(name) || /Ids?$/.test(name))
+					.filter(
+						([name]) => made.everyField || schema.required?.includes(name) || /Ids?$/.test(name),
+					)
 					.map(([name, property]) => [name, exampleOf(property, made)]),
 			);
 		case "array":
@@ -43,12 +45,12 @@ function exampleOf(schema, made) {
  * The least input that a route's schemas accept, with this id wherever an id goes. A schema whose
  * rules can't be guessed gives its own with `.meta({ examples })`.
  */
-export function exampleInput(route, id) {
+export function exampleInput(route, id, { everyField = false } = {}) {
 	const example = (schema) =>
 		schema &&
 		exampleOf(
 			z.toJSONSchema(schema, { io: "input", unrepresentable: "any", override: keepExample }),
-			{ id, days: 0 },
+			{ id, everyField, days: 0 },
 		);
 	const ids = [...route.path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]);
 	return {

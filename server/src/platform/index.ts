@@ -7,6 +7,6 @@ export type { Mail, Messenger } from "./messenger";
 export * from "./paging";
 export * from "./refusal";
 export * from "./require-module";
-export { randomCode, tidyCode } from "./secrets";
+export { randomCode, readableCharacters, tidyCode } from "./secrets";
 export * from "./org-values";
 export * from "./enqueue";

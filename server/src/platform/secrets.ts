@@ -41,7 +41,7 @@ export async function createSecrets(secretKey: string): Promise<Secrets> {
 }
 
 /** Without 0, O, 1, I and L, which people misread. */
-const readableCharacters = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+export const readableCharacters = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 export const randomCode = (length: number, characters = readableCharacters): string =>
 	Array.from({ length }, () => characters[randomInt(characters.length)]).join("");

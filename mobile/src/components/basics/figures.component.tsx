@@ -3,7 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "./text.component";
 
 /** A few large numbers side by side, each over its label. */
-export function Figures({ figures }: { figures: readonly { value: string; label: string }[] }) {
+interface FiguresProps {
+	figures: readonly { value: string; label: string }[];
+	large?: boolean;
+}
+
+export function Figures({ figures, large }: FiguresProps) {
 	return (
 		<View style={styles.row}>
 			{figures.map(({ value, label }) => (
@@ -14,7 +19,9 @@ export function Figures({ figures }: { figures: readonly { value: string; label:
 					aria-label={`${label}: ${value}`}
 					style={styles.figure}
 				>
-					<Text variant="title">{value}</Text>
+					<Text variant="title" style={large && styles.large}>
+						{value}
+					</Text>
 					<Text variant="caption" centred>
 						{label}
 					</Text>
@@ -26,5 +33,6 @@ export function Figures({ figures }: { figures: readonly { value: string; label:
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+	large: { fontSize: 30, lineHeight: 38, fontVariant: ["tabular-nums"] },
 	figure: { flexGrow: 1, alignItems: "center" },
 });

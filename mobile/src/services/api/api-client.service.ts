@@ -17,6 +17,9 @@ export type AnswerOf<R extends Route> = R extends { download: true } ? ArrayBuff
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
+/** A timeout includes the sending, and 10 MB doesn't leave a phone in 15 seconds. */
+const uploadTimeoutMs = 120_000;
+
 /** One sign-in. A call belongs to the session it began in, and never finishes in another. */
 interface Session {
 	tokens: Tokens | null;
@@ -93,13 +96,20 @@ export function createApiClient(apiUrl: string, tokenStore: TokenStore) {
 			await sendRefreshToken(routes.signOut, session).catch(() => undefined);
 		},
 
-		async call<R extends Route>(route: R, input: InputOf<R>, idempotencyKey?: string) {
+		async call<R extends Route>(
+			route: R,
+			input: InputOf<R>,
+			idempotencyKey?: string,
+			onSent?: (fraction: number) => void,
+		) {
 			const response = await (route.access === "public" ? send : sendSignedIn)({
 				method: route.method,
 				url: urlOf(route, input),
 				data: input.body ?? (route.method === "POST" ? {} : undefined),
 				headers: { "idempotency-key": idempotencyKey },
 				responseType: route.download ? "arraybuffer" : "json",
+				onUploadProgress: onSent && (({ progress = 0 }) => onSent(progress)),
+				...(route.upload && { timeout: uploadTimeoutMs }),
 			});
 			throwIfRefused(response);
 			return response.data as AnswerOf<R>;

@@ -47,10 +47,14 @@ export async function readRequest(context: MemberContext, id: string) {
 
 export async function requestDetail(context: MemberContext, id: string): Promise<RequestDetail> {
 	const request = await readRequest(context, id);
+	const kind = kindNamed(context, request.kind);
+	const own = await kind.describe(context, request);
 	return {
 		...request,
-		...(await kindNamed(context, request.kind).describe(context, request)),
+		...own,
 		rejectReason: request.timeline.find((entry) => entry.action === "reject")?.note ?? null,
-		actions: openActions(workflows[request.kind], request.status, request.parties),
+		actions: openActions(workflows[request.kind], request.status, request.parties).filter(
+			(action) => kind.offers?.(own as never, action) ?? true,
+		),
 	} as RequestDetail;
 }

@@ -1,4 +1,5 @@
 import type {
+	Party,
 	RequestAction,
 	RequestBase,
 	RequestKindName,
@@ -20,14 +21,18 @@ export interface StepOutcome {
 	note?: string | null;
 }
 
+type OwnFields<Kind extends RequestKindName> = Omit<RequestOf<Kind>, keyof RequestBase>;
+
 /** What the workflow needs to know about one kind of request, beyond its steps in the contract. */
 export interface RequestKind<Kind extends RequestKindName = RequestKindName> {
 	name: Kind;
 	/** The kind's own fields, as this caller may see them. */
 	describe: (
 		context: MemberContext,
-		request: RequestRecord,
-	) => Promise<Omit<RequestOf<Kind>, keyof RequestBase>>;
+		request: RequestRecord & { parties: Party[] },
+	) => Promise<OwnFields<Kind>>;
+	/** For steps that the status alone doesn't open or close: whether to offer this one now. */
+	offers?: (own: OwnFields<Kind>, action: RequestAction) => boolean;
 	/** Run with the request locked, before its status changes. Throwing undoes the whole step. */
 	effects: {
 		[Action in RequestAction]?: (

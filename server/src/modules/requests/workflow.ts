@@ -21,6 +21,8 @@ interface NewRequest<Kind> {
 	title: string;
 	partCount?: number;
 	startsAt?: string;
+	/** The department whose approver decides, if not the requester's. */
+	departmentId?: string | null;
 }
 
 /** Opens a request. `saveOwnFields` stores what is particular to its kind. */
@@ -33,12 +35,12 @@ export async function submitRequest<Kind extends RequestKindName>(
 	const { id, number } = await db
 		.insertInto("requests")
 		.values({
+			departmentId: actor.departmentId,
 			...request,
 			number: sql`next_number(${workflows[request.kind].prefix})`,
 			status: "submitted",
 			waiting: true,
 			requesterId: actor.id,
-			departmentId: actor.departmentId,
 			createdAt: now,
 		})
 		.returning(["id", "number"])
