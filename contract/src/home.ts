@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { route } from "./core";
+import { peopleHome } from "./people";
 import { requestsHome } from "./requests";
 import { suppliesHome } from "./supplies";
 import { inventoryHome } from "./inventory";
@@ -16,6 +17,7 @@ import { announcementsHome } from "./announcements";
 /** Each area adds its own part, which is absent while its module is off. */
 const home = z
 	.object({
+		...peopleHome.shape,
 		...requestsHome.shape,
 		...suppliesHome.shape,
 		...inventoryHome.shape,

@@ -4,7 +4,8 @@ create table orgs (
 	time_zone text not null,
 	currency text not null,
 	rate_per_km numeric check (rate_per_km > 0),
-	enabled_modules text[] not null
+	enabled_modules text[] not null,
+	created_at timestamptz not null
 );
 call isolate('orgs', 'id');
 
@@ -33,8 +34,14 @@ create table members (
 	card_id text,
 	active boolean not null default true,
 	joined_at timestamptz,
+	invite_id uuid,
+	-- Set once they have deleted their account. Their name is kept for as long as they owe money.
+	erasure text check (erasure in ('nameKept', 'complete')),
 	muted_topics text[] not null default '{}',
 	search text collate "C" generated always as (fold(name)) stored,
+	-- Only admins search this, or anyone could spell out a colleague's contact details.
+	search_with_contacts text collate "C" generated always as (
+		fold(name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(card_id, ''))) stored,
 	primary key (org_id, id),
 	unique (auth_subject, org_id),
 	constraint member_email_taken unique (org_id, email),
@@ -47,6 +54,8 @@ create index on members (org_id, search, id);
 -- Few members hold more than `employee`, so this finds admins and storekeepers at any size.
 create index members_with_duties on members (org_id) where active and roles <> '{employee}';
 create index on members (org_id, department_id);
+create index on members (org_id, invite_id) where invite_id is not null;
+create index on members (org_id) where erasure = 'nameKept';
 call isolate('members');
 
 alter table departments add foreign key (org_id, approver_id) references members;
@@ -61,11 +70,17 @@ create table invites (
 	shared boolean not null,
 	uses int not null default 0,
 	created_at timestamptz not null,
+	created_by uuid,
 	expires_at timestamptz not null,
+	revoked boolean not null default false,
 	primary key (org_id, id),
-	foreign key (org_id, department_id) references departments
+	foreign key (org_id, department_id) references departments,
+	foreign key (org_id, created_by) references members
 );
+create index on invites (org_id, created_at, id);
 call isolate('invites');
+
+alter table members add foreign key (org_id, invite_id) references invites;
 
 create table idempotency_keys (
 	org_id uuid not null default current_org(),

@@ -7,6 +7,9 @@ const department = z.object({
 	name: z.string(),
 	approverId: z.string().nullable(),
 	approverName: z.string().nullable(),
+	/** False while requests go to the admins: the approver is unset, gone or yet to join. */
+	approverCanAct: z.boolean(),
+	memberCount: z.number(),
 });
 export type Department = z.infer<typeof department>;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { id, instant, route, text } from "../core";
-import { member, personName, roleList } from "./members";
+import { route, text } from "../core";
+import { member, personName } from "./members";
 import { org } from "./org";
 
 const me = z.object({
@@ -12,8 +12,6 @@ const me = z.object({
 });
 export type Me = z.infer<typeof me>;
 
-const invite = z.object({ id: z.string(), code: z.string(), expiresAt: instant });
-
 export const joiningRoutes = {
 	getMe: route({
 		method: "GET",
@@ -22,23 +20,11 @@ export const joiningRoutes = {
 		access: "account",
 		response: me,
 	}),
-	createInvite: route({
-		method: "POST",
-		path: "/invites",
-		summary: "Create an invite code",
-		access: ["admin"],
-		body: z
-			.object({
-				roles: roleList.default(["employee"]),
-				departmentId: id.nullish(),
-				shared: z.boolean().default(false),
-			})
-			.refine(({ shared, roles }) => !shared || roles.length === 1, {
-				path: ["roles"],
-				error: "A shared invite grants no roles.",
-			}),
-		response: invite,
-		creates: true,
+	deleteMe: route({
+		method: "DELETE",
+		path: "/me",
+		summary: "Delete the caller's account. Business records stay, under an anonymous name",
+		access: "account",
 	}),
 	joinOrg: route({
 		method: "POST",

@@ -22,6 +22,8 @@ export const member = z.object({
 	active: z.boolean(),
 	/** False for someone who is listed but has never signed in. */
 	joined: z.boolean(),
+	/** They deleted their account, so the record can no longer change. */
+	deleted: z.boolean(),
 });
 export type Member = z.infer<typeof member>;
 
@@ -42,7 +44,10 @@ export const memberRoutes = {
 		access: "member",
 		query: searchQuery.extend({
 			role: z.enum(roles).optional(),
-			status: z.enum(["active", "deactivated"]).optional(),
+			departmentId: id.optional(),
+			/** This and `inviteId` count only for admins. */
+			status: z.enum(["active", "notJoined", "deactivated"]).optional(),
+			inviteId: id.optional(),
 		}),
 		response: pageOf(
 			member.partial().required({ id: true, name: true, departmentId: true, departmentName: true }),

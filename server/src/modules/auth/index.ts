@@ -8,6 +8,7 @@ import { endSession, openSession, rotateTokens, sweepSessions } from "./sessions
 import { redeemCode, sendCode, sweepCodes } from "./sign-in-codes";
 
 export { tidyPhone } from "./identifier";
+export { removeSignIn } from "./remove-sign-in";
 
 export const authModule: ServerModule = {
 	handlers: [

@@ -23,6 +23,10 @@ const failuresPerAddress: Budget = { name: "code failed for", limit: 10, windowM
 const hashOf = ({ secrets }: System, identifier: string, code: string) =>
 	secrets.sign("sign-in code", `${identifier} ${code}`);
 
+/** Budgets outlive a deleted account, so they hold a hash in place of its address. */
+const budgetSubject = ({ secrets }: System, identifier: string) =>
+	secrets.sign("budget subject", identifier);
+
 /** Does the same for every address, so that the answer can't show whether one is known. */
 export async function sendCode(system: System, identifier: string, ip: string): Promise<void> {
 	const { ownerDb: db, messenger } = system;
@@ -30,7 +34,7 @@ export async function sendCode(system: System, identifier: string, ip: string): 
 	const send = identifier.includes("@") ? messenger.sendMail : messenger.sendSms;
 	if (!send)
 		throw invalid({ identifier: "Codes can't be sent by SMS here. Use your email address." });
-	await spend({ db, now }, sendsPerAddress, identifier);
+	await spend({ db, now }, sendsPerAddress, budgetSubject(system, identifier));
 	await spend({ db, now }, sendsPerIp, ip);
 
 	const code = randomCode(signInCodeLength, "0123456789");
@@ -59,7 +63,7 @@ export async function sendCode(system: System, identifier: string, ip: string): 
 export async function redeemCode(system: System, identifier: string, code: string): Promise<void> {
 	const db = system.ownerDb;
 	const now = system.clock();
-	await spend({ db, now }, failuresPerAddress, identifier);
+	await spend({ db, now }, failuresPerAddress, budgetSubject(system, identifier));
 
 	const hash = hashOf(system, identifier, code);
 	const tried = await db
@@ -81,7 +85,7 @@ export async function redeemCode(system: System, identifier: string, code: strin
 		const message = "That code is wrong or has expired. Check it, or ask for a new one.";
 		throw new Refusal(401, "wrong_code", message, { code: message });
 	}
-	await refund({ db, now }, failuresPerAddress, identifier);
+	await refund({ db, now }, failuresPerAddress, budgetSubject(system, identifier));
 }
 
 export async function sweepCodes({ ownerDb, clock }: System): Promise<void> {

@@ -1,4 +1,5 @@
 import { actsAs, type Department, routes } from "@purser/contract";
+import { sql } from "kysely";
 
 import {
 	conflict,
@@ -10,23 +11,31 @@ import {
 	type OrgDb,
 	paginate,
 } from "../../platform";
+import { logChange, valueChange } from "./change-log";
+import { takeAdminTurn } from "./admin-turn";
 
 const selectDepartments = (db: OrgDb) =>
 	db
 		.selectFrom("departments as d")
 		.leftJoin("members as approver", "approver.id", "d.approverId")
 		.select(["d.id", "d.name", "d.approverId", "approver.name as approverName"])
+		.select([
+			sql<boolean>`exists (select from department_approvers where department_id = d.id)`.as(
+				"approverCanAct",
+			),
+			sql<number>`(select count(*) from members where department_id = d.id and active)`.as(
+				"memberCount",
+			),
+		])
 		.where("d.archived", "is", false);
 
-const findDepartment = (db: OrgDb, id: string) =>
-	selectDepartments(db).where("d.id", "=", id).executeTakeFirst();
-
 async function readDepartment(db: OrgDb, id: string): Promise<Department> {
-	return found(await findDepartment(db, id), "department");
+	return found(await selectDepartments(db).where("d.id", "=", id).executeTakeFirst(), "department");
 }
 
 export async function requireDepartment(db: OrgDb, id: string | null | undefined): Promise<void> {
-	if (id && !(await findDepartment(db, id))) {
+	const usable = db.selectFrom("departments").select("id").where("archived", "is", false);
+	if (id && !(await usable.where("id", "=", id).executeTakeFirst())) {
 		throw invalid({ departmentId: "Choose one of your departments." });
 	}
 }
@@ -50,33 +59,53 @@ export const departmentHandlers = [
 			"d.id",
 		]),
 	),
-	handle(routes.createDepartment, async ({ db, body }) => {
+	handle(routes.createDepartment, async (call) => {
+		const { db, body } = call;
 		await requireApprover(db, body.approverId);
 		const { id } = await db
 			.insertInto("departments")
 			.values(body)
 			.returning("id")
 			.executeTakeFirstOrThrow();
+		const fields = valueChange("approver", null, body.approverId ?? null);
+		await logChange(call, { subject: "department", subjectId: id, action: "created", fields });
 		return readDepartment(db, id);
 	}),
 	handle(routes.getDepartment, ({ db, params }) => readDepartment(db, params.id)),
-	handle(routes.updateDepartment, async ({ db, params, body }) => {
+	handle(routes.updateDepartment, async (call) => {
+		const { db, params, body } = call;
+		await takeAdminTurn(db);
 		const before = await readDepartment(db, params.id);
 		if (!hasChanges(body)) return before;
 		if (body.approverId !== before.approverId) await requireApprover(db, body.approverId);
 		await db.updateTable("departments").set(body).where("id", "=", params.id).execute();
-		return readDepartment(db, params.id);
+		const after = await readDepartment(db, params.id);
+		const fields = [
+			...valueChange("name", before.name, after.name),
+			...valueChange("approver", before.approverId, after.approverId),
+		];
+		await logChange(call, {
+			subject: "department",
+			subjectId: after.id,
+			action: "changed",
+			fields,
+		});
+		return after;
 	}),
-	handle(routes.archiveDepartment, async ({ db, params }) => {
-		const { id, name } = await readDepartment(db, params.id);
-		const someMember = await db
-			.selectFrom("members")
-			.select("id")
-			.where("departmentId", "=", id)
-			.where("active", "is", true)
-			.limit(1)
-			.executeTakeFirst();
-		if (someMember) throw conflict("in_use", `${name} still has members. Move them first.`);
+	handle(routes.archiveDepartment, async (call) => {
+		const { db } = call;
+		await takeAdminTurn(db);
+		const { id, name, memberCount } = await readDepartment(db, call.params.id);
+		if (memberCount > 0) throw conflict("in_use", `${name} still has members. Move them first.`);
 		await db.updateTable("departments").set({ archived: true }).where("id", "=", id).execute();
+		// Or joining, and coming back, would put someone into the archived department.
+		for (const table of ["invites", "members"] as const) {
+			await db
+				.updateTable(table)
+				.set({ departmentId: null })
+				.where("departmentId", "=", id)
+				.execute();
+		}
+		await logChange(call, { subject: "department", subjectId: id, action: "archived" });
 	}),
 ];

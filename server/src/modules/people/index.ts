@@ -4,21 +4,38 @@ import "./tables";
 import { routes } from "@purser/contract";
 
 import { handle, type ServerModule, taken } from "../../platform";
+import { deleteAccount, sweepKeptNames } from "./account-deletion";
+import { changeLogHandler } from "./change-log";
 import { departmentHandlers } from "./departments";
-import { createInvite } from "./invites";
+import { inviteHandlers } from "./invites";
 import { alreadyJoined, joiningHandlers } from "./joining";
-import { memberHandlers } from "./members";
+import { addMember, changeMember } from "./member-changes";
+import { listMembers, readMember } from "./members";
+import { setUpProgress } from "./set-up";
+import { settingsHandlers } from "./settings";
 
+export { logChange } from "./change-log";
 export { createOrg, inviteAdmin } from "./orgs";
 export { holdersOf } from "./role-holders";
 
 export const peopleModule: ServerModule = {
 	handlers: [
 		...joiningHandlers,
-		...memberHandlers,
+		...settingsHandlers,
+		...inviteHandlers,
 		...departmentHandlers,
-		handle(routes.createInvite, ({ db, now, body }) => createInvite(db, now, body)),
+		changeLogHandler,
+		handle(routes.listMembers, (call) => listMembers(call, call.query)),
+		handle(routes.createMember, (call) => addMember(call, call.body)),
+		handle(routes.getMember, ({ db, params }) => readMember(db, params.id)),
+		handle(routes.updateMember, (call) => changeMember(call, call.params.id, call.body)),
+		handle(routes.deactivateMember, (call) =>
+			changeMember(call, call.params.id, { active: false }),
+		),
+		handle(routes.deleteMe, ({ system, account }) => deleteAccount(system, account)),
 	],
+	home: setUpProgress,
+	sweeps: [sweepKeptNames],
 	constraints: {
 		department_name_taken: taken("name", "Another department has this name."),
 		member_email_taken: taken("email", "Another member has this email address."),

@@ -1,4 +1,4 @@
-import { type Me, roles, routes } from "@purser/contract";
+import { roles, routes } from "@purser/contract";
 
 import {
 	type Account,
@@ -12,6 +12,8 @@ import {
 	spend,
 	tidyCode,
 } from "../../platform";
+import { listChange, logChange } from "./change-log";
+import { inviteStatus } from "./invites";
 import { readMember } from "./members";
 
 const joinTries: Budget = { name: "invite tried by", limit: 10, windowMinutes: 60 };
@@ -22,22 +24,17 @@ export const alreadyJoined = () =>
 const unusableInvite = () =>
 	invalid({ code: "This invite is wrong, used or expired. Ask your administrator for a new one." });
 
-async function describeMe(
-	{ db, org }: OrgContext,
-	account: Account,
-	memberId: string,
-): Promise<Me> {
+async function describeMe({ db, org }: OrgContext, account: Account, memberId: string) {
 	return { identifier: account.identifier, member: await readMember(db, memberId), org };
 }
 
 async function claimInvite({ db, now }: OrgContext, code: string) {
 	const invite = await db
-		.updateTable("invites")
+		.updateTable("invites as i")
 		.set((eb) => ({ uses: eb("uses", "+", 1) }))
 		.where("code", "=", code)
-		.where("expiresAt", ">", now.toISOString())
-		.where((eb) => eb.or([eb("shared", "is", true), eb("uses", "=", 0)]))
-		.returning(["roles", "departmentId", "shared"])
+		.where(inviteStatus(now), "=", "open")
+		.returning(["id", "roles", "departmentId", "shared"])
 		.executeTakeFirst();
 	if (!invite) throw unusableInvite();
 	return invite;
@@ -60,12 +57,13 @@ async function admitMember(context: OrgContext, account: Account, code: string, 
 	if (records.some((record) => !record.active)) {
 		throw forbidden("Your membership was deactivated. Only an administrator can bring it back.");
 	}
+	// An admin can type any address into a record, so one that anybody ever used is never taken over.
 	if (records.some((record) => record.joinedAt)) {
 		throw conflict("taken", "Another member is listed under your address. Ask your administrator.");
 	}
 
 	const [listed] = records;
-	const joining = { authSubject: account.id, joinedAt: now };
+	const joining = { authSubject: account.id, joinedAt: now, inviteId: invite.id };
 	if (listed) {
 		await db
 			.updateTable("members")
@@ -121,7 +119,18 @@ export const joiningHandlers = [
 		return inOrg(system, invite.orgId, (context) =>
 			once(context, async () => {
 				if (membership) throw alreadyJoined();
-				return describeMe(context, account, await admitMember(context, account, code, body.name));
+				const id = await admitMember(context, account, code, body.name);
+				const me = await describeMe(context, account, id);
+				await logChange(
+					{ ...context, actor: me.member },
+					{
+						subject: "member",
+						subjectId: id,
+						action: "joined",
+						fields: listChange("roles", ["employee"], me.member.roles),
+					},
+				);
+				return me;
 			}),
 		);
 	}),

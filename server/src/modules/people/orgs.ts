@@ -1,12 +1,15 @@
 import { randomUUID } from "node:crypto";
 
-import { moduleNames, type OrgInput } from "@purser/contract";
+import { defaultInviteDays, moduleNames, type OrgInput } from "@purser/contract";
 
 import { found, isolated, type OrgDb, type OwnerDb } from "../../platform";
 import { createInvite } from "./invites";
 
 async function createAdminInvite(db: OrgDb, now: Date) {
-	const { code } = await createInvite(db, now, { roles: ["employee", "admin"], shared: false });
+	const { code } = await createInvite(
+		{ db, now, actor: null },
+		{ roles: ["employee", "admin"], shared: false, validDays: defaultInviteDays },
+	);
 	return code;
 }
 
@@ -15,7 +18,7 @@ export function createOrg(ownerDb: OwnerDb, now: Date, input: OrgInput) {
 	return isolated(ownerDb, id, async (db) => {
 		await db
 			.insertInto("orgs")
-			.values({ id, ...input, enabledModules: [...moduleNames] })
+			.values({ id, ...input, enabledModules: [...moduleNames], createdAt: now })
 			.execute();
 		return { id, inviteCode: await createAdminInvite(db, now) };
 	});

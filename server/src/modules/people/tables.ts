@@ -1,11 +1,11 @@
-import type { Org, Role } from "@purser/contract";
+import type { FieldChange, LoggedChange, Org, Role } from "@purser/contract";
 import type { Generated, GeneratedAlways } from "kysely";
 
 import type { Instant } from "../../platform";
 
 declare module "../../platform/database" {
 	interface Tables {
-		orgs: Org;
+		orgs: Org & { createdAt: Instant };
 		departments: {
 			id: Generated<string>;
 			name: string;
@@ -25,6 +25,8 @@ declare module "../../platform/database" {
 			cardId: string | null;
 			active: Generated<boolean>;
 			joinedAt: Instant | null;
+			inviteId: string | null;
+			erasure: "nameKept" | "complete" | null;
 			mutedTopics: Generated<string[]>;
 			search: GeneratedAlways<string>;
 		};
@@ -37,7 +39,15 @@ declare module "../../platform/database" {
 			shared: boolean;
 			uses: Generated<number>;
 			createdAt: Instant;
+			createdBy: string | null;
 			expiresAt: Instant;
+			revoked: Generated<boolean>;
+		};
+		changeLog: Pick<LoggedChange, "subject" | "subjectId" | "action"> & {
+			id: GeneratedAlways<number>;
+			at: Instant;
+			actorId: string | null;
+			fields: FieldChange[];
 		};
 	}
 }
