@@ -1,5 +1,6 @@
-import { TZDate } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz";
 import { dayIn, decimalsProblem, inCurrency, type Org } from "@purser/contract";
+import { millisecondsInDay } from "date-fns/constants";
 
 import type { OrgContext } from "./context";
 import { invalid } from "./refusal";
@@ -9,10 +10,11 @@ export const todayIn = ({ org, now }: Pick<OrgContext, "org" | "now">): string =
 
 /** When the organisation's clocks show this time on this day. */
 export function instantAt({ timeZone }: Pick<Org, "timeZone">, day: string, time = "00:00"): Date {
-	const [year = 0, month = 1, date = 1, hours = 0, minutes = 0] = `${day}-${time}`
-		.split(/\D/)
-		.map(Number);
-	return new Date(new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime());
+	// TZDate would settle a repeated hour by the server's own zone. This takes the later, as PostgreSQL does.
+	const wall = Date.parse(`${day}T${time}Z`);
+	const offsetAt = (ms: number) => tzOffset(timeZone, new Date(ms)) * 60_000;
+	const [before, after] = [offsetAt(wall - millisecondsInDay), offsetAt(wall + millisecondsInDay)];
+	return new Date(wall - (offsetAt(wall - after) === after ? after : before));
 }
 
 /** An amount with the currency's own decimals, ready to store. One that needs rounding is refused. */
