@@ -65,6 +65,9 @@ export const color = Object.fromEntries(
 /** The colours themselves, for props that aren't styles. */
 export const useColors = (): Palette => (useColorScheme() === "dark" ? dark : light);
 
+/** Printed pages are light whatever the phone's theme. */
+export const paperColors: Palette = light;
+
 export const fonts = {
 	regular: "OpenSans_400Regular",
 	semibold: "OpenSans_600SemiBold",
