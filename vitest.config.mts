@@ -22,6 +22,7 @@ export default defineConfig({
 					hookTimeout: 900_000,
 				},
 			},
+			{ test: { name: "backup", include: ["test/backup/*.test.ts"], testTimeout: 300_000 } },
 		],
 	},
 });
