@@ -1,5 +1,7 @@
 import { z } from "zod";
 
-export const inventoryRoutes = {};
+import { spreadsheetRoutes } from "../spreadsheets";
+
+export const inventoryRoutes = { ...spreadsheetRoutes };
 
 export const inventoryHome = z.object({});

@@ -36,6 +36,8 @@ export const browserDocuments: Documents = {
 
 	share: ({ name, type, bytes }) => download(new File([bytes], name, { type })),
 
+	shareText: (text) => download(new File([text], "message.txt", { type: "text/plain" })),
+
 	async print({ name, html, marginMm }) {
 		const response = await fetch(`${apiUrl}/dev/print`, {
 			method: "POST",

@@ -13,6 +13,8 @@ export interface Documents {
 	pick: () => Promise<DeviceFile | undefined>;
 	/** Opens the share sheet for bytes, such as a download. */
 	share: (file: { name: string; type: string; bytes: ArrayBuffer }) => Promise<void>;
+	/** Opens the share sheet for a message, such as an invite or a pass code. */
+	shareText: (text: string) => Promise<void>;
 	/** Makes an A4 PDF. The HTML must stand alone: no script, and pictures inline or as data URLs. */
 	print: (page: { name: string; html: string; marginMm: number }) => Promise<DeviceFile>;
 }

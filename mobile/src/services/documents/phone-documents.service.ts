@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 import { type DeviceFile, type Documents, onA4 } from "./documents";
 
@@ -37,6 +38,10 @@ export const phoneDocuments: Documents = {
 		file.create({ overwrite: true });
 		file.write(new Uint8Array(bytes));
 		await deviceFile(file, name, type).share();
+	},
+
+	async shareText(message) {
+		await Share.share({ message });
 	},
 
 	async print({ name, html, marginMm }) {

@@ -1,3 +1,7 @@
 import type { ServerModule } from "../../platform";
+import { importProgressHandler } from "../../platform/spreadsheets";
 
-export const inventoryModule: ServerModule = { name: "supplies", handlers: [] };
+export const inventoryModule: ServerModule = {
+	name: "supplies",
+	handlers: [importProgressHandler],
+};

@@ -1,0 +1,3 @@
+export { ExportChoices, ExportSheet } from "./export-sheet.component";
+export { ImportFlow } from "./import-flow.component";
+export { OptionPicker } from "./option-picker.component";

@@ -1,0 +1,68 @@
+import { Big, decimalsOf, inCurrency } from "@purser/contract";
+import type { z } from "zod";
+
+import { type CellReader, checked, Problem, type Spelling } from "./cell-reader";
+import type { Cell } from "./grid";
+import { meansCurrency, readDigits, splitNumber } from "./numbers";
+
+const maxAmount = 999_999_999_999;
+const notANumber = new Problem("Enter a number, with nothing else in the cell.");
+
+function readDecimal(text: string, spelling: Spelling, isWhole: boolean): Big | Problem {
+	const parts = splitNumber(text);
+	if (!parts) return notANumber;
+	const withPoint = readDigits(parts.digits, "point");
+	const withComma = readDigits(parts.digits, "comma");
+	let decimal = withPoint ?? withComma;
+	if (withPoint && withComma && withPoint !== withComma) {
+		// Where commas part the cells, “1,250” for a whole number can only be meant as thousands.
+		const plainlyThousands = isWhole && text.includes(",") && spelling.delimiter === ",";
+		const mark = spelling.decimalMark ?? (plainlyThousands ? "point" : undefined);
+		if (!mark) {
+			const [one, other] = [withPoint, withComma].map((reading) => new Big(reading).toFixed());
+			return new Problem(
+				`This can mean ${one} or ${other}. Choose the decimal mark, or leave out thousands separators.`,
+				"decimalMark",
+			);
+		}
+		decimal = mark === "point" ? withPoint : withComma;
+	}
+	return decimal ? new Big(decimal).times(parts.negative ? -1 : 1) : notANumber;
+}
+
+function readNumber(cell: Cell, spelling: Spelling, isWhole: boolean): Big | Problem {
+	if (typeof cell === "string") return readDecimal(cell, spelling, isWhole);
+	// A workbook shows 15 digits. Beyond them is the noise of its formulas.
+	return Number.isFinite(cell) ? new Big(cell).prec(15) : notANumber;
+}
+
+const labelOf = (cell: Cell) => (typeof cell === "string" ? splitNumber(cell)?.label : "");
+
+export const whole = (schema: z.ZodType<number>): CellReader<number> => ({
+	reveals: "decimalMark",
+	read(cell, spelling) {
+		if (/^\d{1,15}$/.test(String(cell))) return checked(schema, Number(cell));
+		const value = labelOf(cell) ? notANumber : readNumber(cell, spelling, true);
+		return value instanceof Problem ? value : checked(schema, value.toNumber());
+	},
+});
+
+/** Zero or more, in the organisation's currency and with its decimals. Nothing is rounded. */
+export const money = (): CellReader<string> => ({
+	reveals: "decimalMark",
+	read(cell, spelling) {
+		const { currency } = spelling;
+		const decimals = decimalsOf(currency);
+		const label = labelOf(cell);
+		if (label && !meansCurrency(label, currency)) {
+			return new Problem(`Enter an amount in ${currency}, with nothing else in the cell.`);
+		}
+		const amount = readNumber(cell, spelling, decimals === 0);
+		if (amount instanceof Problem) return amount;
+		if (amount.lt(0)) return new Problem("Enter 0 or more.");
+		if (amount.gt(maxAmount)) return new Problem(`Enter ${maxAmount} or less.`);
+		return amount.round(decimals).eq(amount)
+			? inCurrency(amount.abs(), currency)
+			: new Problem(`${currency} has ${decimals || "no"} decimals. Round the amount.`);
+	},
+});
