@@ -3,7 +3,10 @@ import { build } from "esbuild";
 import manifest from "./package.json";
 
 await build({
-	entryPoints: ["src/main.ts"],
+	entryPoints: {
+		main: "src/main.ts",
+		"workbook-process": "src/platform/spreadsheets/workbook-process.js",
+	},
 	outdir: "dist",
 	bundle: true,
 	platform: "node",

@@ -37,7 +37,6 @@ const inOwnProcess = (task: WorkbookTask, limits: { heapMb: number; seconds: num
 			timeout: limits.seconds * 1000,
 			serialization: "advanced",
 			stdio: ["ignore", "ignore", "ignore", "ipc"],
-			env: {},
 		})
 			.on("message", (answer: WorkbookAnswer) => resolve(answer))
 			.on("close", (code) =>
