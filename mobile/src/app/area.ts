@@ -49,6 +49,8 @@ export interface RequestView<Kind extends RequestKindName> {
 	title: (request: RequestSummary) => string;
 	/** The kind's own word for a status, where the common one won't do. */
 	statusLabel?: (status: RequestStatus) => string | undefined;
+	/** Its approver has a choice to make, so it can't be approved along with others. */
+	decidedAlone?: boolean;
 	Detail: ComponentType<RequestViewProps<Kind>>;
 }
 

@@ -8,7 +8,7 @@ import type { ComponentType } from "react";
 export interface TabParams {
 	Home: undefined;
 	Requests: { view?: "todo" | "mine" } | undefined;
-	Commute: { view?: "routes" | "pass" | "live" } | undefined;
+	Commute: { view?: "routes" | "pass" | "live"; routeId?: string } | undefined;
 	Announcements: undefined;
 	Me: undefined;
 }

@@ -6,6 +6,8 @@ import { useRequestView } from "./use-request-view";
 
 const statusTones: Partial<Record<RequestStatus, Tone>> = {
 	submitted: "waiting",
+	quoted: "waiting",
+	done: "done",
 	completed: "done",
 	rejected: "refused",
 	cancelled: "neutral",

@@ -1,4 +1,4 @@
-import type { RequestKindName } from "@purser/contract";
+import type { RequestKindName, RequestSummary } from "@purser/contract";
 
 import { type RequestView, useAreas } from "../../app/area";
 
@@ -6,4 +6,13 @@ export function useRequestView<Kind extends RequestKindName>(kind: Kind): Reques
 	const view = useAreas().find((area) => area.requestViews?.[kind])?.requestViews?.[kind];
 	if (!view) throw new Error(`No area draws ${kind} requests.`);
 	return view;
+}
+
+/** Those of the caller's To do list that can be approved together. */
+export function useApprovableTogether(todo: RequestSummary[] | undefined) {
+	const areas = useAreas();
+	return todo?.filter(
+		({ kind, status }) =>
+			status === "submitted" && !areas.some((area) => area.requestViews?.[kind]?.decidedAlone),
+	);
 }

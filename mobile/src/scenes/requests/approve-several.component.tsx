@@ -13,6 +13,7 @@ import {
 	toggled,
 } from "../../components";
 import { RequestRow } from "../../layouts/requests/request-row.component";
+import { useApprovableTogether } from "../../layouts/requests/use-request-view";
 import { useStackNavigation } from "../../navigation/stack-params";
 import { isPassing } from "../../services/api/failure";
 import { useList } from "../../store/queries";
@@ -27,14 +28,15 @@ function Selection({ batch }: { batch: Batch }) {
 	const { t } = useTranslation("requests");
 	const list = useList(routes.listRequests, { query: { view: "todo", status: "submitted" } });
 	const [ids, setIds] = useState<string[]>([]);
-	const listed = list.data ?? [];
+	const approvable = useApprovableTogether(list.data);
+	const listed = approvable ?? [];
 	const chosen = listed.filter(({ id }) => ids.includes(id));
 	const allChosen = chosen.length === listed.length;
 
 	return (
 		<ListScreen
 			title={t("several.title")}
-			list={list}
+			list={{ ...list, data: approvable }}
 			separateCards
 			renderItem={(request) => (
 				<RequestRow

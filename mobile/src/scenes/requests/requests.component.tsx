@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { ListScreen, TopTabs, useSearch } from "../../components";
 import { RequestRow } from "../../layouts/requests/request-row.component";
+import { useApprovableTogether } from "../../layouts/requests/use-request-view";
 import { type TabParamList, useOpen } from "../../navigation/stack-params";
 import { useList, useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
@@ -27,18 +28,18 @@ export function RequestsScene({
 	const list = useList(routes.listRequests, { query: { view, q: search.q } });
 	const count = useRecord(routes.getHome).data?.todo?.count;
 	const open = useOpen();
-	const undecided =
-		view === "todo" ? (list.data?.filter(({ status }) => status === "submitted").length ?? 0) : 0;
+	const approvable = useApprovableTogether(list.data)?.length ?? 0;
 
 	return (
 		<ListScreen
 			title={t("title")}
 			headerButtons={[
-				undecided > 1 && {
-					icon: "checkbox-multiple-marked-outline",
-					label: t("several.title"),
-					onPress: () => open(["ApproveSeveral"]),
-				},
+				view === "todo" &&
+					approvable > 1 && {
+						icon: "checkbox-multiple-marked-outline",
+						label: t("several.title"),
+						onPress: () => open(["ApproveSeveral"]),
+					},
 				{
 					icon: searching ? "magnify-close" : "magnify",
 					label: t(searching ? "closeSearch" : "search"),
