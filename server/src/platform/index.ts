@@ -10,3 +10,4 @@ export * from "./require-module";
 export { randomCode, readableCharacters, tidyCode } from "./secrets";
 export * from "./org-values";
 export * from "./enqueue";
+export * from "./statement";

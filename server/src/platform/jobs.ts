@@ -60,3 +60,11 @@ export async function freeAbandonedJobs({ ownerDb }: System): Promise<void> {
 			select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'))
 	`.execute(ownerDb);
 }
+
+/** A job that has used up its tries would keep a name and an address for ever. */
+export async function dropFailedJobs({ ownerDb }: System): Promise<void> {
+	await sql`
+		select from graphile_worker.complete_jobs(array(
+			select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))
+	`.execute(ownerDb);
+}

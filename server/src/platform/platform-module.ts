@@ -5,7 +5,7 @@ import { sweepBudgets } from "./budgets";
 import type { ServerModule } from "./context";
 import { handle } from "./http/handler";
 import { sweepIdempotencyKeys } from "./http/idempotency";
-import { freeAbandonedJobs } from "./jobs";
+import { dropFailedJobs, freeAbandonedJobs } from "./jobs";
 
 export const platformModule: ServerModule = {
 	handlers: [
@@ -14,5 +14,5 @@ export const platformModule: ServerModule = {
 			return { status: "ok" as const };
 		}),
 	],
-	sweeps: [sweepBudgets, sweepIdempotencyKeys, freeAbandonedJobs],
+	sweeps: [sweepBudgets, sweepIdempotencyKeys, freeAbandonedJobs, dropFailedJobs],
 };

@@ -60,6 +60,8 @@ export const common = {
 	fewer: "Fewer: {{name}}",
 	more: "More: {{name}}",
 	quantityOf: "Quantity of {{name}}",
+	today: "Today",
+	tomorrow: "Tomorrow",
 	justNow: "just now",
 	ago: "{{elapsed}} ago",
 	minutes_one: "a minute",

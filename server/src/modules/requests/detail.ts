@@ -1,11 +1,18 @@
 import { openActions, type RequestDetail, type TimelineEntry, workflows } from "@purser/contract";
 import { sql } from "kysely";
 
-import { found, type MemberContext, notFound, requireModule } from "../../platform";
+import {
+	found,
+	type MemberContext,
+	notFound,
+	requireModule,
+	type Slots,
+	statement,
+} from "../../platform";
 import { kindNamed } from "./kind";
 import { selectRequests } from "./lists";
 import { partiesOf } from "./parties";
-import { isOwnDecision, standsInFor } from "./routing";
+import { type CallerFacts, callerFacts, isOwnDecision, standsInFor } from "./routing";
 
 const timeline = sql<TimelineEntry[]>`(
 	select json_agg(json_build_object(
@@ -16,9 +23,8 @@ const timeline = sql<TimelineEntry[]>`(
 	) order by e.id)
 	from request_events e where e.request_id = r.id)`.as("timeline");
 
-/** A request with the caller's parts in it. It is theirs to see if they have one, or once had. */
-export async function readRequest(context: MemberContext, id: string) {
-	const row = await selectRequests(context.db)
+const selectRequest = statement((db, slots: Slots<CallerFacts & { id: string }>) =>
+	selectRequests(db)
 		.leftJoin("departments as d", "d.id", "r.departmentId")
 		.leftJoin("departmentApprovers as approver", (join) =>
 			join
@@ -32,11 +38,15 @@ export async function readRequest(context: MemberContext, id: string) {
 		])
 		.select([
 			timeline,
-			isOwnDecision(context).as("isOwnDecision"),
-			standsInFor(context).as("standsInFor"),
+			isOwnDecision(db, slots).as("isOwnDecision"),
+			standsInFor(slots).as("standsInFor"),
 		])
-		.where("r.id", "=", id)
-		.executeTakeFirst();
+		.where("r.id", "=", slots.id),
+);
+
+/** A request with the caller's parts in it. It is theirs to see if they have one, or once had. */
+export async function readRequest(context: MemberContext, id: string) {
+	const [row] = await selectRequest(context.db, { ...callerFacts(context), id });
 	const request = found(row, "request");
 	const parties = await partiesOf(context, request);
 	const tookPart = request.timeline.some((entry) => entry.actorId === context.actor.id);

@@ -1,45 +1,66 @@
 import { actsAs, type ResponseOf, type Routes } from "@purser/contract";
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
-import { type MemberContext, type OrgContext, type OrgDb, todayIn } from "../../platform";
+import {
+	type MemberContext,
+	type OrgContext,
+	type OrgDb,
+	type Slots,
+	todayIn,
+} from "../../platform";
 import { holdersOf } from "../people";
 
-const otherAdmins = (db: OrgDb, memberId: string) =>
+const otherAdmins = (db: OrgDb, memberId: string | Expression<string>) =>
 	holdersOf(db, "admin").where("holder.id", "!=", memberId);
 
 const approverOfRequest = sql`
 	from department_approvers a where a.department_id = r.department_id and a.id <> r.requester_id`;
 
-const standInsToday = (context: OrgContext) => sql`
-	from able_stand_ins s where ${todayIn(context)} between s.first_day and s.last_day`;
+const standInsOn = (day: string | Expression<string>) => sql`
+	from able_stand_ins s where ${day} between s.first_day and s.last_day`;
+
+/** All that routing needs to know of the caller. */
+export const callerFacts = (context: MemberContext) => ({
+	callerId: context.actor.id,
+	today: todayIn(context),
+	isApprover: actsAs(context.actor, "approver"),
+	isAdmin: actsAs(context.actor, "admin"),
+});
+export type CallerFacts = ReturnType<typeof callerFacts>;
 
 /**
  * Whether the decision on `requests as r` is the caller's own: as its department's approver, or as
  * an admin when it has none. It falls to the requester only when nobody else can take it.
  */
-export function isOwnDecision({ db, actor }: MemberContext) {
-	if (!actsAs(actor, "approver")) return sql<boolean>`false`;
-	const asApprover = sql<boolean>`(r.requester_id <> ${actor.id} and r.department_id = any (
-		array(select department_id from department_approvers where id = ${actor.id})))`;
-	if (!actsAs(actor, "admin")) return asApprover;
-	return sql<boolean>`(${asApprover} or (not exists (select ${approverOfRequest})
-		and (r.requester_id <> ${actor.id} or not exists ${otherAdmins(db, actor.id)})))`;
-}
+export const isOwnDecision = (db: OrgDb, { callerId, isApprover, isAdmin }: Slots<CallerFacts>) =>
+	sql<boolean>`(
+		(${isApprover} and r.requester_id <> ${callerId} and r.department_id = any (
+			array(select department_id from department_approvers where id = ${callerId})))
+		or (${isAdmin} and not exists (select ${approverOfRequest})
+			and (r.requester_id <> ${callerId} or not exists ${otherAdmins(db, callerId)})))`;
 
 /** The id of the member in whose place the caller would decide `requests as r` today, or null. */
-export function standsInFor(context: MemberContext) {
-	const { actor } = context;
-	if (!actsAs(actor, "approver")) return sql<null>`null`;
-	const covered = sql`${standInsToday(context)} and s.id = ${actor.id}`;
+export function standsInFor({ callerId, isApprover, today }: Slots<CallerFacts>) {
+	const covered = sql`${standInsOn(today)} and s.id = ${callerId}`;
 	// The outer test doesn't depend on the request, so most callers pay for it once per list.
-	return sql<string | null>`case when exists (select ${covered}) then (
+	return sql<string | null>`case when ${isApprover} and exists (select ${covered}) then (
 		select s.member_id ${covered} and r.requester_id not in (s.id, s.member_id)
 			and coalesce((select a.id = s.member_id ${approverOfRequest}), s.for_admin)
 		limit 1) end`;
 }
 
-export const isRoutedTo = (context: MemberContext) =>
-	sql<boolean>`(${isOwnDecision(context)} or ${standsInFor(context)} is not null)`;
+export function isRoutedTo(context: MemberContext) {
+	const { callerId, today, isApprover, isAdmin } = callerFacts(context);
+	if (!isApprover) return sql<boolean>`false`;
+	// As literals, the roles let PostgreSQL plan a list without the parts that can't apply.
+	const caller = {
+		callerId: sql.val(callerId),
+		today: sql.val(today),
+		isApprover: sql.lit(true),
+		isAdmin: sql.lit(isAdmin),
+	};
+	return sql<boolean>`(${isOwnDecision(context.db, caller)} or ${standsInFor(caller)} is not null)`;
+}
 
 /** The ids of everyone in whose To do list a request waits for its decision. */
 export const decidersOf = (
@@ -52,7 +73,7 @@ export const decidersOf = (
 			array${otherAdmins(context.db, request.requesterId)})) as id
 		from requests r where r.id = ${request.id})
 	select id from own
-	union select s.id ${standInsToday(context)} and s.member_id in (select id from own))`;
+	union select s.id ${standInsOn(todayIn(context))} and s.member_id in (select id from own))`;
 
 export async function whoDecides(
 	context: MemberContext,
@@ -64,7 +85,7 @@ export async function whoDecides(
 		.select(
 			sql<
 				string | null
-			>`(select s.name ${standInsToday(context)} and s.member_id = a.id and s.id <> ${actor.id})`.as(
+			>`(select s.name ${standInsOn(todayIn(context))} and s.member_id = a.id and s.id <> ${actor.id})`.as(
 				"standInName",
 			),
 		)

@@ -10,7 +10,15 @@ import {
 } from "@purser/contract";
 import { sql } from "kysely";
 
-import { conflict, forbidden, found, type MemberContext, type OrgContext } from "../../platform";
+import {
+	conflict,
+	forbidden,
+	found,
+	type MemberContext,
+	type OrgContext,
+	type Slots,
+	statement,
+} from "../../platform";
 import { readRequest, requestDetail } from "./detail";
 import { kindNamed, registeredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
@@ -58,11 +66,12 @@ export async function submitRequest<Kind extends RequestKindName>(
 	return (await requestDetail(context, id)) as RequestOf<Kind>;
 }
 
+const selectLocked = statement((db, { id }: Slots<{ id: string }>) =>
+	selectRequests(db).where("r.id", "=", id).forNoKeyUpdate("r"),
+);
+
 export async function lockRequest({ db }: OrgContext, id: string): Promise<RequestRecord> {
-	const request = await selectRequests(db)
-		.where("r.id", "=", id)
-		.forNoKeyUpdate("r")
-		.executeTakeFirst();
+	const [request] = await selectLocked(db, { id });
 	return found(request, "request");
 }
 
