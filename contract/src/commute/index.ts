@@ -1,7 +1,17 @@
-import { z } from "zod";
+import { seatBookingRoutes } from "./bookings";
+import { busRouteRoutes } from "./bus-routes";
+import { busPositionRoutes } from "./live";
+import { busRunRoutes } from "./runs";
 
-export type { RunKey } from "./run-key";
+export { type BoardingPass, commuteHome, passSlotMs, type SeatBooking } from "./bookings";
+export { type BusRoute, type BusStop, busStop, everyWeekday } from "./bus-routes";
+export { busPositionLiveMs, type LiveBus } from "./live";
+export * from "./run-key";
+export type { BusManifest, BusRouteOnDay, BusRun } from "./runs";
 
-export const commuteRoutes = {};
-
-export const commuteHome = z.object({});
+export const commuteRoutes = {
+	...busRouteRoutes,
+	...busRunRoutes,
+	...seatBookingRoutes,
+	...busPositionRoutes,
+};
