@@ -12,6 +12,7 @@ export const gate = {
 		check: "Check",
 	},
 	code: "Code or card",
+	more: "At the gate",
 	ready: "Ready to scan",
 	readyHint: "Scan a pass, or type its code or a card number.",
 	checking: "Checking…",

@@ -13,6 +13,12 @@ declare module "../../navigation/stack-params" {
 export const gateArea: Area = {
 	screens: { Gate: { component: GateScene, path: "gate" } },
 	tiles: [
-		{ roles: ["guard", "driver"], icon: "qrcode-scan", label: () => t("gate:title"), to: ["Gate"] },
+		{
+			module: ["commute", "visitors"],
+			roles: ["guard", "driver"],
+			icon: "qrcode-scan",
+			label: () => t("gate:title"),
+			to: ["Gate"],
+		},
 	],
 };

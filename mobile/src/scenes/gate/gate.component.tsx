@@ -1,21 +1,27 @@
+import { routes, runIdOf, runKeyOf } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { useAreas } from "../../app/area";
-import { Button, Row, RowCard, ScrollScreen } from "../../components";
+import { Button, ScrollScreen } from "../../components";
+import { LinkSection } from "../../components/records";
 import { Scanner } from "../../components/scanner";
+import { RunChoice } from "../../layouts/commute/run-choice.component";
 import type { ScanActionsProps } from "../../layouts/gate/gate-extension";
 import { Verdict } from "../../layouts/gate/verdict.component";
-import { useOpen } from "../../navigation/stack-params";
+import type { SceneProps } from "../../navigation/stack-params";
+import { useList } from "../../store/queries";
 import { isFor, useMembership } from "../../store/session";
 import { useScan } from "./use-scan";
 
-export function GateScene() {
+export function GateScene({ route: { params = {} }, navigation }: SceneProps<"Gate">) {
 	const { t } = useTranslation(["gate", "common"]);
-	const membership = useMembership();
 	const areas = useAreas();
-	const open = useOpen();
 	const scan = useScan();
 	const { busy, result, failure, retry } = scan;
+
+	const hasBuses = isFor(useMembership(), { module: "commute" });
+	const boarding = useList(routes.listBoardingRuns, { skip: !hasBuses });
+	const run = boarding.data?.find(({ id }) => id === runIdOf(params));
 
 	function actionsFor(props: ScanActionsProps) {
 		const { kind, recordId } = props.result;
@@ -34,22 +40,24 @@ export function GateScene() {
 				)
 			}
 		>
+			{hasBuses && (
+				<RunChoice
+					run={run}
+					onPick={(picked) => {
+						scan.clear();
+						navigation.setParams(runKeyOf(picked));
+					}}
+				/>
+			)}
 			<Verdict busy={busy} result={result} failure={failure} />
-			<Scanner label={t("code")} busy={busy} onCode={(code) => scan.run({ body: { code } })} />
-			<RowCard>
-				{areas
-					.flatMap((area) => area.gateLinks ?? [])
-					.filter((link) => isFor(membership, link))
-					.map(({ icon, label, hint, to }) => (
-						<Row
-							key={label()}
-							icon={icon}
-							title={label()}
-							subtitle={hint?.()}
-							onPress={() => open(to)}
-						/>
-					))}
-			</RowCard>
+			<Scanner
+				// A pass that is still in view is read again for the newly chosen bus.
+				key={run?.id}
+				label={t("code")}
+				busy={busy}
+				onCode={(code) => scan.run({ body: { code, run: run && runKeyOf(run) } })}
+			/>
+			<LinkSection title={t("more")} links={areas.flatMap((area) => area.gateLinks ?? [])} />
 		</ScrollScreen>
 	);
 }
