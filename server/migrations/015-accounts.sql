@@ -25,7 +25,7 @@ create table account_entries (
 	paid_for text,
 	subject_id uuid,
 	payroll_reference text,
-	payroll_key text collate "C" generated always as (fold(payroll_reference)) stored,
+	payroll_key text collate "C",
 	note text,
 	recorded_by uuid not null,
 	at timestamptz not null,

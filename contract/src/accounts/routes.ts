@@ -10,6 +10,7 @@ import {
 	searchQuery,
 	text,
 } from "../core";
+import { exporting, importing } from "../spreadsheets";
 import { accountEntry, accountsOverview, staffAccount } from "./account";
 
 const forAdmins = { access: ["admin"] } as const;
@@ -59,6 +60,18 @@ export const accountRoutes = {
 		...forAdmins,
 		body: z.object({ creditLimit: moneyInput }),
 		response: accountsOverview,
+	}),
+	exportStaffAccounts: route({
+		...exporting,
+		path: "/accounts/export",
+		summary: "Every balance, for payroll",
+		...forAdmins,
+	}),
+	importPayrollDeductions: route({
+		...importing,
+		path: "/accounts/import",
+		summary: "Record what payroll deducted as top-ups, once per person and reference",
+		...forAdmins,
 	}),
 	getStaffAccount: route({
 		method: "GET",

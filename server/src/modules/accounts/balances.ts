@@ -1,7 +1,15 @@
 import type { PageQuery, QueryOf, Routes, StaffAccount } from "@purser/contract";
 import { sql } from "kysely";
 
-import { exactAmount, found, matchesSearch, type OrgContext, paginate } from "../../platform";
+import {
+	exactAmount,
+	found,
+	matchesSearch,
+	type MemberContext,
+	type OrgContext,
+	paginate,
+} from "../../platform";
+import { logChange } from "../people";
 import { amountOrZero } from "./amounts";
 
 const creditLimit = sql`(select amount from credit_limits)`;
@@ -43,14 +51,18 @@ export const readOverview = ({ db, org }: OrgContext) =>
 		])
 		.executeTakeFirstOrThrow();
 
-export async function setCreditLimit(context: OrgContext, typed: string) {
+export async function setCreditLimit(context: MemberContext, typed: string) {
 	const amount = exactAmount(context.org, typed, "creditLimit");
+	const before = await readOverview(context);
+	if (before.creditLimit === amount) return before;
 	await context.db
 		.insertInto("creditLimits")
 		.values({ amount })
 		.onConflict((existing) => existing.column("orgId").doUpdateSet({ amount }))
 		.execute();
-	return readOverview(context);
+	const fields = [{ field: "creditLimit", from: before.creditLimit, to: amount }];
+	await logChange(context, { subject: "org", action: "changed", fields });
+	return { ...before, creditLimit: amount };
 }
 
 export const selectEntries = ({ db }: OrgContext, memberId: string) =>

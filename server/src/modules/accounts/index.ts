@@ -4,10 +4,12 @@ import { Big, routes } from "@purser/contract";
 
 import { conflict, handle, type ServerModule } from "../../platform";
 import { listAccounts, listEntries, readAccount, readOverview, setCreditLimit } from "./balances";
+import { payrollHandlers } from "./payroll";
 import { recordingHandlers } from "./recording";
 
 export { amountOrZero, spellAmount } from "./amounts";
 export { chargeAccount } from "./charge";
+export { memberColumns, memberFinder, namesMember } from "./member-finder";
 
 export const accountsModule: ServerModule = {
 	handlers: [
@@ -22,6 +24,7 @@ export const accountsModule: ServerModule = {
 			return listEntries(call, account.id, call.query);
 		}),
 		...recordingHandlers,
+		...payrollHandlers,
 	],
 	constraints: {
 		paid_once: conflict("already_paid", "This has already been paid."),

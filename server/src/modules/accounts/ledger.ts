@@ -15,6 +15,7 @@ interface Move {
 	/** Below zero to take money from the account. */
 	amount: string;
 	payrollReference?: string;
+	payrollKey?: string;
 }
 
 type Posted = Pick<AccountEntry, "reference" | "balanceAfter">;
@@ -36,18 +37,19 @@ export async function postEntries(
 			select * from unnest(
 				${moves.map((move) => move.memberId)}::uuid[],
 				${moves.map((move) => move.amount)}::numeric[],
-				${moves.map((move) => move.payrollReference ?? null)}::text[]
-			) with ordinality move (member_id, amount, payroll_reference, position)
+				${moves.map((move) => move.payrollReference ?? null)}::text[],
+				${moves.map((move) => move.payrollKey ?? null)}::text[]
+			) with ordinality move (member_id, amount, payroll_reference, payroll_key, position)
 		), moved as (
 			insert into staff_accounts as account (member_id, balance)
 			select member_id, sum(amount) from move group by member_id order by member_id
 			on conflict (org_id, member_id) do update set balance = account.balance + excluded.balance
 			returning member_id, balance)
 		insert into account_entries (
-			member_id, amount, payroll_reference, balance_after,
+			member_id, amount, payroll_reference, payroll_key, balance_after,
 			reference, kind, paid_for, subject_id, note, recorded_by, at)
 		select
-			member_id, amount, payroll_reference,
+			member_id, amount, payroll_reference, payroll_key,
 			balance + amount - sum(amount) over (partition by member_id order by position desc),
 			next_number(${prefixes[kind]}), ${kind}, ${paidFor}, ${subjectId}, ${note}, ${actor.id}, ${now}
 		from move join moved using (member_id)

@@ -18,7 +18,7 @@ declare module "../../platform/database" {
 			paidFor: Payable | null;
 			subjectId: string | null;
 			payrollReference: string | null;
-			payrollKey: GeneratedAlways<string | null>;
+			payrollKey: string | null;
 			note: string | null;
 			recordedBy: string;
 			at: Instant;

@@ -1,0 +1,96 @@
+import {
+	type FeeBill,
+	feeDueOn,
+	monthOf,
+	monthsAfter,
+	type OutstandingFees,
+	type QueryOf,
+	type Routes,
+} from "@purser/contract";
+import { sql } from "kysely";
+
+import {
+	found,
+	matchesSearch,
+	type MemberContext,
+	type OrgContext,
+	paginate,
+	todayIn,
+} from "../../platform";
+import { amountOrZero } from "../accounts";
+import { runsDormitory } from "./room-queries";
+
+/** Whether the day to pay `bill` by has passed, on the organisation's calendar. */
+function isPastDue(context: OrgContext) {
+	const today = todayIn(context);
+	const lastMonth = monthsAfter(monthOf(today), -1);
+	const latestPastDue = today > feeDueOn(lastMonth) ? lastMonth : monthsAfter(lastMonth, -1);
+	return sql<boolean>`bill.period <= ${latestPastDue}`;
+}
+
+/** A resident sees only their own bills. */
+const selectVisibleFees = (context: MemberContext) =>
+	context.db
+		.selectFrom("feeBills as bill")
+		.innerJoin("members as m", "m.id", "bill.memberId")
+		.innerJoin("dormRooms as room", "room.id", "bill.roomId")
+		.innerJoin("buildings as b", "b.id", "room.buildingId")
+		.selectAll("bill")
+		.select(["m.name as memberName", "room.number as roomNumber", "b.name as building"])
+		.select(
+			sql<FeeBill["status"]>`
+				case when bill.state = 'unpaid' and ${isPastDue(context)} then 'overdue' else bill.state end
+			`.as("status"),
+		)
+		.$if(!runsDormitory(context), (all) => all.where("bill.memberId", "=", context.actor.id));
+
+const withDueDay = (bill: Omit<FeeBill, "dueOn">): FeeBill => ({
+	...bill,
+	dueOn: feeDueOn(bill.period),
+});
+
+export async function readFees(context: MemberContext, ids: readonly string[]): Promise<FeeBill[]> {
+	const bills = await selectVisibleFees(context)
+		.where(sql<boolean>`bill.id = any (${ids}::uuid[])`)
+		.orderBy("bill.position")
+		.execute();
+	return bills.map(withDueDay);
+}
+
+export const readFee = async (context: MemberContext, id: string): Promise<FeeBill> =>
+	found((await readFees(context, [id]))[0], "bill");
+
+export async function listFees(context: MemberContext, query: QueryOf<Routes["listFees"]>) {
+	const { q, status } = query;
+	const state = status === "outstanding" || status === "overdue" ? "unpaid" : status;
+	const bills = selectVisibleFees(context)
+		.where((eb) =>
+			eb.and({
+				"bill.state": state,
+				"bill.memberId": query.memberId,
+				"bill.roomId": query.roomId,
+				"bill.period": query.period,
+			}),
+		)
+		.where((eb) => eb.or([matchesSearch("m.search", q), matchesSearch("room.search", q)]))
+		.$if(status === "overdue", (unpaid) => unpaid.where(isPastDue(context)));
+	const direction = state === "unpaid" ? "asc" : "desc";
+	const page = await paginate(bills, query, ["bill.period", "bill.position"], direction);
+	return { ...page, items: page.items.map(withDueDay) };
+}
+
+/** What one member, or else everyone, still has to pay. */
+export function sumOutstanding(context: OrgContext, memberId?: string): Promise<OutstandingFees> {
+	const { db, org } = context;
+	const overdue = sql`filter (where ${isPastDue(context)})`;
+	return db
+		.selectFrom("feeBills as bill")
+		.select([
+			sql<number>`count(*)`.as("count"),
+			amountOrZero(org, sql`sum(amount)`).as("total"),
+			sql<number>`count(*) ${overdue}`.as("overdueCount"),
+			amountOrZero(org, sql`sum(amount) ${overdue}`).as("overdueTotal"),
+		])
+		.where((eb) => eb.and({ state: "unpaid", memberId }))
+		.executeTakeFirstOrThrow();
+}
