@@ -3,13 +3,11 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useList } from "../../store/queries";
-import { Button } from "../basics/button.component";
 import { Row } from "../basics/row.component";
 import { Picker } from "../forms/picker-field.component";
 import { useSearch } from "../forms/search-field.component";
 import { type FieldProps, useField } from "../forms/use-route-form";
-import { PagedList } from "../screens/paged-list.component";
-import { Sheet } from "../sheets/sheet.component";
+import { PickOrTypeSheet } from "./pick-or-type-sheet.component";
 import { placeIcons } from "./place-icons";
 
 interface PlaceSheetProps {
@@ -29,30 +27,24 @@ function PlaceSheet({ title, chosenLabel, onPick, onClose }: PlaceSheetProps) {
 		onPick(place);
 		onClose();
 	};
-	const useTyped = search.q !== "" && (
-		<Button
-			look="outline"
-			label={t("field.useTyped", { label: search.q })}
-			onPress={() => pick({ label: search.q, ...nowhere })}
-		/>
-	);
 	return (
-		<Sheet title={title} tall footer={useTyped} onClose={onClose}>
-			<PagedList
-				list={list}
-				search={search}
-				empty={{ icon: placeIcons.saved, title: t("saved.empty"), text: t("field.typeOne") }}
-				renderItem={({ kind, name, position }) => (
-					<Row
-						icon={placeIcons[kind]}
-						title={name}
-						subtitle={t(`${kind}.one`)}
-						checked={name === chosenLabel}
-						onPress={() => pick({ label: name, ...(position ?? nowhere) })}
-					/>
-				)}
-			/>
-		</Sheet>
+		<PickOrTypeSheet
+			title={title}
+			onClose={onClose}
+			onTyped={(label) => pick({ label, ...nowhere })}
+			list={list}
+			search={search}
+			empty={{ icon: placeIcons.saved, title: t("saved.empty"), text: t("field.typeOne") }}
+			renderItem={({ kind, name, position }) => (
+				<Row
+					icon={placeIcons[kind]}
+					title={name}
+					subtitle={t(`${kind}.one`)}
+					checked={name === chosenLabel}
+					onPress={() => pick({ label: name, ...(position ?? nowhere) })}
+				/>
+			)}
+		/>
 	);
 }
 
