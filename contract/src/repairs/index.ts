@@ -1,5 +1,2 @@
-import { z } from "zod";
-
-export const repairRoutes = {};
-
-export const repairsHome = z.object({});
+export { type QuoteLine, type RepairPayer, repairPayers } from "./repair-request";
+export * from "./routes";

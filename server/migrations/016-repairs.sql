@@ -1,0 +1,23 @@
+create table repairs (
+	org_id uuid not null default current_org(),
+	request_id uuid not null,
+	area_id uuid not null,
+	point text not null,
+	description text not null,
+	photo_ids uuid[] not null default '{}',
+	-- Both are set on approval.
+	payer text check (payer in ('requester', 'organisation')),
+	approved_by uuid,
+	-- A declined quote keeps its lines, for the technician to start from, and loses its total.
+	quote jsonb not null default '[]',
+	quote_total numeric check (quote_total >= 0),
+	paid_ref text,
+	done_at timestamptz,
+	search text collate "C" generated always as (fold(point)) stored,
+	primary key (org_id, request_id),
+	foreign key (org_id, request_id) references requests,
+	foreign key (org_id, area_id) references areas,
+	foreign key (org_id, approved_by) references members
+);
+create index on repairs (org_id, done_at, request_id);
+call isolate('repairs');

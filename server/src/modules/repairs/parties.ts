@@ -1,0 +1,50 @@
+import { actsAs } from "@purser/contract";
+import { type RawBuilder, sql } from "kysely";
+
+import type { MemberContext, OrgDb } from "../../platform";
+import { holdersOf } from "../people";
+import { isRoutedTo, type RequestKind } from "../requests";
+
+/**
+ * The technician of `areas as a`, if they can act today. It is asked on every read, so open repairs
+ * follow a change of technician, and fall to all service staff when one loses the role.
+ */
+export const ableTechnician = (db: OrgDb) =>
+	holdersOf(db, "service").where("holder.id", "=", sql.ref<string>("a.technicianId"));
+
+export const areasServedBy = ({ db, actor }: MemberContext) => sql`array(
+	select a.id from areas a
+	where a.technician_id = ${actor.id}
+		or (a.technician_id = any (array${holdersOf(db, "service")})) is not true)`;
+
+export const techniciansOf = (db: OrgDb, requestId: string) => sql`(
+	select unnest(coalesce(nullif(array${ableTechnician(db)}, '{}'), array${holdersOf(db, "service")}))
+	from repairs own join areas a on a.id = own.area_id where own.request_id = ${requestId})`;
+
+const repairHas = (condition: RawBuilder<unknown>) =>
+	sql<boolean>`(select ${condition} from repairs own where own.request_id = r.id)`;
+
+/** A repair reaches its technician on approval, which is when it gets its payer. */
+const isTechnician = (context: MemberContext) =>
+	actsAs(context.actor, "service")
+		? repairHas(sql`own.payer is not null and own.area_id = any (${areasServedBy(context)})`)
+		: sql.lit(false);
+
+const isRequester = ({ actor }: MemberContext) => sql`r.requester_id = ${actor.id}`;
+
+/** Whoever approved the repair, and whoever would decide it today. */
+const speaksForOrganisation = (context: MemberContext) =>
+	actsAs(context.actor, "approver")
+		? repairHas(sql`own.payer = 'organisation'
+			and (own.approved_by = ${context.actor.id} or ${isRoutedTo(context)})`)
+		: sql.lit(false);
+
+export const repairParties: RequestKind["parties"] = {
+	technician: isTechnician,
+	technicianOfFreeJob: (context) =>
+		sql`${isTechnician(context)} and ${repairHas(sql`own.quote_total = 0`)}`,
+	payer: (context) => sql`
+		(${isRequester(context)} and ${repairHas(sql`own.payer is distinct from 'organisation'`)})
+		or ${speaksForOrganisation(context)}`,
+	debtor: (context) => sql`${isRequester(context)} and ${repairHas(sql`own.quote_total > 0`)}`,
+};
