@@ -1,4 +1,4 @@
-import { type KnownPlace, routesOfPlaceKind } from "@purser/contract";
+import { type KnownPlace, type Routes, routesOfPlaceKind } from "@purser/contract";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -13,11 +13,14 @@ import { useRecord } from "../../store/queries";
 function PlaceForm({ kind, place }: Pick<KnownPlace, "kind"> & { place?: KnownPlace }) {
 	const { t } = useTranslation(["places", "common"]);
 	const leaveWith = useLeaveWith();
-	const form = useRecordForm(routesOfPlaceKind[kind], {
-		id: place?.id,
-		defaults: place ?? { name: "", position: null },
-		onDone: ({ name }) => leaveWith(t("savedAs", { name })),
-	});
+	const form = useRecordForm<Routes["createBuilding" | "createSavedPlace"]>(
+		routesOfPlaceKind[kind],
+		{
+			id: place?.id,
+			defaults: place ?? { name: "", position: null },
+			onDone: ({ name }) => leaveWith(t("savedAs", { name })),
+		},
+	);
 	const position = useWatch({ control: form.fields.control, name: "position" });
 
 	return (
