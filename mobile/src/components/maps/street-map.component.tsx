@@ -1,6 +1,6 @@
 import type { Position } from "@purser/contract";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { StyleSheet, useColorScheme, View } from "react-native";
+import { PixelRatio, Platform, StyleSheet, useColorScheme, View } from "react-native";
 import NativeMap, { type LatLng, Marker, Polyline, type Region } from "react-native-maps";
 
 import { useColors } from "../../app/app-theme";
@@ -10,6 +10,9 @@ import { anchorOf, MapMark, markSize } from "./map-mark.component";
 import { marksOf } from "./marks";
 import { useViewport } from "./use-viewport";
 import { positionAt, type Viewport } from "./viewport";
+
+// On Android the library hands these on as pixels.
+const dashes = [4, 8].map((points) => points * (Platform.OS === "android" ? PixelRatio.get() : 1));
 
 const coordinateOf = ({ lat, lng }: Position): LatLng => ({ latitude: lat, longitude: lng });
 
@@ -67,7 +70,7 @@ export function StreetMap(props: MapProps) {
 							coordinates={stretch.map(coordinateOf)}
 							strokeColor={primary}
 							strokeWidth={isGap ? 3 : 5}
-							lineDashPattern={isGap ? [4, 8] : undefined}
+							lineDashPattern={isGap ? dashes : undefined}
 						/>
 					);
 				})}

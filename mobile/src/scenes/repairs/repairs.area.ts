@@ -53,6 +53,7 @@ export const repairsArea: Area = {
 			icon: "wrench-outline",
 			title: ({ title }) => title,
 			statusLabel: (status) => (status === "approved" ? t("repairs:status.approved") : undefined),
+			decidedAlone: true,
 			Detail: RepairRequestDetail,
 		},
 	},
