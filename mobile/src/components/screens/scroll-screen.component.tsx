@@ -17,6 +17,7 @@ export function ScrollScreen({ hero, children, ...screen }: PropsWithChildren<Sc
 	return (
 		<Screen {...screen}>
 			<ScrollView
+				tabIndex={0}
 				keyboardShouldPersistTaps="handled"
 				refreshControl={usePullToRefresh(screen.query)}
 			>
