@@ -9,6 +9,7 @@ create table supply_items (
 	category text not null,
 	unit text not null,
 	icon text not null default 'box',
+	photo_id uuid,
 	barcode text,
 	description text,
 	shelf text collate shelf_order,

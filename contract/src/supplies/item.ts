@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { clearable, money, moneyInput, optionalText, text } from "../core";
+import { photoId } from "../files";
 
 export const supplyCategories = ["office", "production"] as const;
 export type SupplyCategory = (typeof supplyCategories)[number];
@@ -47,6 +48,8 @@ export const supplyItem = z.object({
 	category: z.enum(supplyCategories),
 	unit: z.string(),
 	icon: z.enum(supplyIcons),
+	/** Shown in place of the icon. */
+	photoId: z.string().nullable(),
 	barcode: z.string().nullable(),
 	description: z.string().nullable(),
 	shelf: z.string().nullable(),
@@ -61,6 +64,15 @@ export const supplyItem = z.object({
 });
 export type SupplyItem = z.infer<typeof supplyItem>;
 
+export const shelfLabel = supplyItem.pick({
+	id: true,
+	code: true,
+	name: true,
+	unit: true,
+	shelf: true,
+});
+export type ShelfLabel = z.infer<typeof shelfLabel>;
+
 export const supplyItemInput = z.object({
 	name: text(120, "Enter a name."),
 	/** Made up by the server when left empty. */
@@ -68,6 +80,7 @@ export const supplyItemInput = z.object({
 	category: z.enum(supplyCategories),
 	unit: text(30, "Enter a unit, such as box or piece."),
 	icon: z.enum(supplyIcons).optional(),
+	photoId: photoId.nullish(),
 	barcode: optionalText(60),
 	description: optionalText(1000),
 	shelf: optionalText(30),

@@ -25,3 +25,5 @@ export const exceedsStock = (line: { qty: number; stock: number }): boolean =>
 
 export const returnableQty = (line: { handedQty: number | null; returnedQty: number }): number =>
 	(line.handedQty ?? 0) - line.returnedQty;
+
+export const setAsideQty = (line: { approvedQty: number | null }): number => line.approvedQty ?? 0;

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { id, pageOf, route, searchQuery, text } from "../core";
 import { requestSummary } from "../requests/request";
 import { forMembers, forStorekeepers } from "./access";
-import { quantity, supplyCategories, supplyItem, supplyItemInput } from "./item";
+import { quantity, shelfLabel, supplyCategories, supplyItem, supplyItemInput } from "./item";
 import { pickupRoutes } from "./pickup-routes";
 import { stockRoutes } from "./stock-routes";
 import { linesInput, maxSupplyLines, supplyRequest } from "./supply-request";
@@ -17,7 +17,7 @@ export const supplyRoutes = {
 	listSupplyItems: route({
 		method: "GET",
 		path: "/supply-items",
-		summary: "Search the catalog by part of a name or code",
+		summary: "Search the catalog by part of a name, code or barcode",
 		...forMembers,
 		query: searchQuery.extend({
 			category: z.enum(supplyCategories).optional(),
@@ -32,6 +32,14 @@ export const supplyRoutes = {
 		...forMembers,
 		query: z.object({ code: text(2000, "Enter a code.") }),
 		response: supplyItem,
+	}),
+	listShelfLabels: route({
+		method: "GET",
+		path: "/supply-labels",
+		summary: "What shelf labels show, in shelf order. A search also matches the start of a shelf",
+		...forStorekeepers,
+		query: searchQuery,
+		response: pageOf(shelfLabel),
 	}),
 	createSupplyItem: route({
 		method: "POST",

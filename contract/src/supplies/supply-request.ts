@@ -25,7 +25,7 @@ export const linesInput = (leastQty: number) =>
 	z.array(z.object({ itemId: id, qty: quantity.min(leastQty) })).max(maxSupplyLines);
 
 const supplyLine = supplyItem
-	.pick({ code: true, name: true, unit: true, icon: true, shelf: true, stock: true })
+	.pick({ code: true, name: true, unit: true, icon: true, photoId: true, shelf: true, stock: true })
 	.extend({
 		itemId: z.string(),
 		/** What the requester asked for. */

@@ -1,15 +1,21 @@
-import { exceedsStock, type SupplyItem } from "@purser/contract";
+import { exceedsStock, isLow } from "@purser/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, IconButton, Inline, Row, StepButton, Stepper, Text } from "../../components";
 import { formatNumber, joinParts } from "../../locales/format";
 import { useOpen } from "../../navigation/stack-params";
-import { selectCartIsFull, selectQtyInCart, setQtyInCart } from "../../store/cart";
+import {
+	type CartLine,
+	type LineItem,
+	selectCartIsFull,
+	selectQtyInCart,
+	setQtyInCart,
+} from "../../store/cart";
 import { useAppDispatch, useAppSelector } from "../../store/store";
-import { supplyGlyphs } from "./supply-icons";
+import { ItemPicture } from "./item-picture.component";
 
-function Availability({ item, qty }: { item: SupplyItem; qty: number }) {
+export function Availability({ item, qty }: CartLine) {
 	const { t } = useTranslation("supplies");
 	const stock = formatNumber(item.stock);
 	if (item.archived)
@@ -18,66 +24,87 @@ function Availability({ item, qty }: { item: SupplyItem; qty: number }) {
 				{t("gone")}
 			</Text>
 		);
-	if (item.stock === 0) {
-		return (
-			<Inline>
-				<Text variant="caption">{item.unit}</Text>
-				<Chip label={t("outOfStock")} tone={qty > 0 ? "refused" : "neutral"} />
-			</Inline>
-		);
-	}
-	if (exceedsStock({ qty, stock: item.stock })) {
+	if (item.stock > 0 && exceedsStock({ qty, stock: item.stock })) {
 		return (
 			<Text variant="label" color="refused" role="alert">
 				{t("onlyInStock", { stock })}
 			</Text>
 		);
 	}
-	return <Text variant="caption">{joinParts(item.unit, t("inStock", { stock }))}</Text>;
+	if (item.stock > 0 && !isLow(item)) {
+		return <Text variant="caption">{joinParts(item.unit, t("inStock", { stock }))}</Text>;
+	}
+	return (
+		<Inline>
+			<Text variant="caption">{item.unit}</Text>
+			{item.stock > 0 ? (
+				<Chip label={t("left", { stock })} tone="waiting" />
+			) : (
+				<Chip label={t("outOfStock")} tone={qty > 0 ? "refused" : "neutral"} />
+			)}
+		</Inline>
+	);
 }
 
-/** An item with its quantity in the cart. It reads the cart itself, so a tap redraws only this row. */
-export const ItemRow = memo(function ItemRow({ item }: { item: SupplyItem }) {
+interface ItemRowProps extends CartLine {
+	onChange: (qty: number) => void;
+	/** The request has no room for another line. */
+	full?: boolean;
+}
+
+export function QuantityControl({ item, qty, onChange, full }: ItemRowProps) {
 	const { t } = useTranslation("supplies");
-	const dispatch = useAppDispatch();
-	const open = useOpen();
-	const qty = useAppSelector((state) => selectQtyInCart(state, item.id));
-	const cartIsFull = useAppSelector(selectCartIsFull);
-	const setQty = (next: number) => dispatch(setQtyInCart(item, next));
 	const { name } = item;
-
-	function control() {
-		if (item.archived || item.stock === 0) {
-			return (
-				qty > 0 && (
-					<IconButton
-						icon="trash-can-outline"
-						color="refused"
-						label={t("cart.remove", { name })}
-						onPress={() => setQty(0)}
-					/>
-				)
-			);
-		}
-		if (qty === 0)
-			return (
-				<StepButton
-					sign="plus"
-					label={t("add", { name })}
-					disabled={cartIsFull}
-					onPress={() => setQty(1)}
+	if (item.archived || item.stock === 0) {
+		return (
+			qty > 0 && (
+				<IconButton
+					icon="trash-can-outline"
+					color="refused"
+					label={t("cart.remove", { name })}
+					onPress={() => onChange(0)}
 				/>
-			);
-		return <Stepper key={item.id} name={name} value={qty} max={item.stock} onChange={setQty} />;
+			)
+		);
 	}
+	if (qty === 0) {
+		return (
+			<StepButton
+				sign="plus"
+				label={t("add", { name })}
+				disabled={full}
+				onPress={() => onChange(1)}
+			/>
+		);
+	}
+	return <Stepper key={item.id} name={name} value={qty} max={item.stock} onChange={onChange} />;
+}
 
+export function ItemRow(props: ItemRowProps) {
+	const { item, qty } = props;
+	const open = useOpen();
 	return (
 		<Row
-			icon={supplyGlyphs[item.icon]}
-			title={name}
+			leading={<ItemPicture item={item} />}
+			title={item.name}
 			subtitle={<Availability item={item} qty={qty} />}
-			control={control()}
+			control={<QuantityControl {...props} />}
 			onPress={() => open(["SupplyItem", { id: item.id }])}
 		/>
 	);
+}
+
+export function useCartLine(item: LineItem): Required<ItemRowProps> {
+	const dispatch = useAppDispatch();
+	return {
+		item,
+		qty: useAppSelector((state) => selectQtyInCart(state, item.id)),
+		full: useAppSelector(selectCartIsFull),
+		onChange: (qty) => dispatch(setQtyInCart(item, qty)),
+	};
+}
+
+/** An item with its quantity in the cart. It reads the cart itself, so a tap redraws only this row. */
+export const CatalogRow = memo(function CatalogRow({ item }: { item: LineItem }) {
+	return <ItemRow {...useCartLine(item)} />;
 });

@@ -1,88 +1,89 @@
-import { exceedsStock, type SupplyLine } from "@purser/contract";
+import type { RequestOf, SupplyLine } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { Notice, Row, RowCard, RowFigure, Stepper, Text } from "../../components";
+import { Row, RowCard, RowFigure, Stepper, Text } from "../../components";
 import { formatNumber, joinParts } from "../../locales/format";
-import { supplyGlyphs } from "./supply-icons";
+import { ItemPicture } from "./item-picture.component";
+import type { Quantities } from "./use-quantities";
 
-export function RequestLines({ lines }: { lines: readonly SupplyLine[] }) {
+/** The lines as they stand, each with whatever became less than was asked for. */
+export function RequestLines({ request }: { request: RequestOf<"supply"> }) {
 	const { t } = useTranslation("supplies");
 	return (
 		<RowCard>
-			{lines.map(({ itemId, icon, name, code, unit, qty, approvedQty }) => (
-				<Row
-					key={itemId}
-					icon={supplyGlyphs[icon]}
-					title={name}
-					subtitle={
-						approvedQty !== null && approvedQty < qty ? (
-							<Text variant="label" color="waiting">
-								{t("request.approvedOf", {
-									approved: formatNumber(approvedQty),
-									qty: formatNumber(qty),
-								})}
-							</Text>
-						) : (
-							code
-						)
-					}
-					trailing={<RowFigure value={formatNumber(approvedQty ?? qty)} note={unit} />}
-				/>
-			))}
+			{request.lines.map((line) => {
+				const approvedQty = line.approvedQty ?? line.qty;
+				const handedQty = (request.status === "completed" ? line.handedQty : null) ?? approvedQty;
+				const figures = {
+					qty: formatNumber(line.qty),
+					approved: formatNumber(approvedQty),
+					handed: formatNumber(handedQty),
+				};
+				const changes = joinParts(
+					approvedQty < line.qty && t("request.approvedOf", figures),
+					handedQty < approvedQty && t("request.handedOf", figures),
+					line.returnedQty > 0 && t("request.returnedQty", { qty: formatNumber(line.returnedQty) }),
+				);
+				return (
+					<Row
+						key={line.itemId}
+						leading={<ItemPicture item={line} />}
+						title={line.name}
+						subtitle={
+							changes ? (
+								<Text variant="label" color="waiting">
+									{changes}
+								</Text>
+							) : (
+								line.code
+							)
+						}
+						trailing={<RowFigure value={figures.handed} note={line.unit} />}
+					/>
+				);
+			})}
 		</RowCard>
 	);
 }
 
-interface LinesToApproveProps {
-	lines: readonly SupplyLine[];
-	qtyOf: (line: SupplyLine) => number;
-	onChange: (line: SupplyLine, qty: number) => void;
+interface StepperLineProps {
+	line: SupplyLine;
+	quantities: Quantities;
+	max: number;
+	caption: string;
+	/** In place of the caption while the quantity is above `max`. */
+	warning?: string;
 }
 
-/** The approver's view of the lines: stock now, and a stepper to approve fewer. */
-export function LinesToApprove({ lines, qtyOf, onChange }: LinesToApproveProps) {
-	const { t } = useTranslation("supplies");
-	const figures = (line: SupplyLine) => ({
-		name: line.name,
-		qty: formatNumber(line.qty),
-		stock: formatNumber(line.stock),
-	});
-	const shortages = lines.filter(exceedsStock).map((line) => t("request.shortage", figures(line)));
+export function StepperLine({
+	line,
+	quantities,
+	max,
+	caption,
+	warning = caption,
+}: StepperLineProps) {
+	const qty = quantities.of(line);
 	return (
-		<>
-			{shortages.length > 0 && (
-				<Notice
-					tone="refused"
-					title={t("request.dropped")}
-					text={[...shortages, t("request.droppedAdvice")].join(" ")}
+		<Row
+			leading={<ItemPicture item={line} />}
+			title={line.name}
+			subtitle={
+				qty > max ? (
+					<Text variant="label" color="refused">
+						{warning}
+					</Text>
+				) : (
+					caption
+				)
+			}
+			control={
+				<Stepper
+					name={line.name}
+					value={qty}
+					max={max}
+					onChange={(next) => quantities.set(line, next)}
 				/>
-			)}
-			<RowCard>
-				{lines.map((line) => (
-					<Row
-						key={line.itemId}
-						icon={supplyGlyphs[line.icon]}
-						title={line.name}
-						subtitle={
-							qtyOf(line) > line.qty ? (
-								<Text variant="label" color="refused">
-									{t("request.tooMany", figures(line))}
-								</Text>
-							) : (
-								joinParts(t("request.requested", figures(line)), t("inStock", figures(line)))
-							)
-						}
-						control={
-							<Stepper
-								name={line.name}
-								value={qtyOf(line)}
-								max={Math.min(line.qty, line.stock)}
-								onChange={(qty) => onChange(line, qty)}
-							/>
-						}
-					/>
-				))}
-			</RowCard>
-		</>
+			}
+		/>
 	);
 }

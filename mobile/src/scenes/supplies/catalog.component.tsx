@@ -2,8 +2,10 @@ import { actsAs, routes, supplyCategories, type SupplyCategory } from "@purser/c
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ListScreen, TopTabs, useSearch } from "../../components";
-import { ItemRow } from "../../layouts/supplies/item-row.component";
+import { ListScreen, TopTabs, useSearch } from "../../components";
+import { CatalogRow } from "../../layouts/supplies/item-row.component";
+import { PastRequests } from "../../layouts/supplies/past-requests.component";
+import { ReviewButton } from "../../layouts/supplies/review-button.component";
 import type { SceneProps } from "../../navigation/stack-params";
 import { cart } from "../../store/cart";
 import { useList } from "../../store/queries";
@@ -17,6 +19,9 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 	const search = useSearch(t("search"));
 	const list = useList(routes.listSupplyItems, { query: { category, q: search.q } });
 	const count = useAppSelector((state) => cart.select(state).lines.length);
+	const lastRequest = useList(routes.listRequests, {
+		query: { view: "mine", kind: "supply", limit: 1 },
+	}).data?.[0];
 
 	const isBare = list.data?.length === 0 && !category && !search.q;
 	const tabs = [
@@ -31,26 +36,33 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 	return (
 		<ListScreen
 			title={t("title")}
-			headerButtons={[keepsStore && { icon: "plus", ...create }]}
+			headerButtons={[
+				!isBare && {
+					icon: "barcode-scan",
+					label: t("scan.title"),
+					onPress: () => navigation.navigate("ScanSupplyItem"),
+				},
+				keepsStore && { icon: "plus", ...create },
+			]}
 			top={!isBare && <TopTabs tabs={tabs} value={category} onChange={setCategory} />}
 			search={isBare ? undefined : search}
 			list={list}
-			renderItem={(item) => <ItemRow item={item} />}
+			header={lastRequest && !search.q && <PastRequests last={lastRequest} />}
+			renderItem={(item) => <CatalogRow item={item} />}
 			empty={{
 				icon: "package-variant",
 				title: t(category ? "empty.inCategory" : "empty.title"),
 				text: t(keepsStore ? "empty.forStorekeeper" : "empty.forEmployee"),
-				buttons: [keepsStore && create],
+				buttons: [
+					keepsStore && create,
+					keepsStore && {
+						label: t("hub.import"),
+						look: "outline",
+						onPress: () => navigation.navigate("ImportSupplyItems"),
+					},
+				],
 			}}
-			footer={
-				count > 0 && (
-					<Button
-						icon="cart-outline"
-						label={t("review", { count })}
-						onPress={() => navigation.navigate("Cart")}
-					/>
-				)
-			}
+			footer={count > 0 && <ReviewButton count={count} />}
 		/>
 	);
 }

@@ -1,4 +1,4 @@
-import { routes, supplyCategories, type SupplyCategory, type SupplyItem } from "@purser/contract";
+import { routes, supplyCategories, type SupplyItem } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -6,25 +6,45 @@ import {
 	ChoiceField,
 	FormScreen,
 	Loaded,
+	MoneyField,
 	NumberField,
 	showDone,
 	TextField,
 	useRecordForm,
 } from "../../components";
+import { PhotoField } from "../../components/photos";
+import { BarcodeField } from "../../layouts/supplies/barcode-field.component";
 import { IconField } from "../../layouts/supplies/icon-field.component";
-import { type SceneProps, useStackNavigation } from "../../navigation/stack-params";
+import {
+	type SceneProps,
+	type StackParams,
+	useStackNavigation,
+} from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 
-function ItemForm({ item, category = "office" }: { item?: SupplyItem; category?: SupplyCategory }) {
+const blankItem = {
+	name: "",
+	description: "",
+	category: "office",
+	unit: "",
+	stock: 0,
+	shelf: "",
+	unitCost: "",
+	reorderLevel: null,
+	code: "",
+	barcode: "",
+	icon: "box",
+	photoId: null,
+} as const;
+
+function ItemForm({ item, start }: { item?: SupplyItem; start?: StackParams["NewSupplyItem"] }) {
 	const { t } = useTranslation(["supplies", "common"]);
 	const navigation = useStackNavigation();
 	const form = useRecordForm(
 		{ create: routes.createSupplyItem, update: routes.updateSupplyItem },
 		{
 			id: item?.id,
-			defaults: item
-				? { ...item, stock: undefined }
-				: { name: "", code: "", category, unit: "", icon: "box", stock: 0 },
+			defaults: item ? { ...item, stock: undefined } : { ...blankItem, ...start },
 			onDone({ name }) {
 				showDone(t("item.saved", { name }));
 				navigation.goBack();
@@ -58,12 +78,34 @@ function ItemForm({ item, category = "office" }: { item?: SupplyItem; category?:
 			<Card>
 				<TextField
 					form={form}
+					name="shelf"
+					label={t("item.shelf")}
+					hint={t("item.shelfHint")}
+					autoCapitalize="characters"
+					autoCorrect={false}
+				/>
+				<MoneyField form={form} name="unitCost" label={t("item.unitCost")} />
+				<NumberField
+					form={form}
+					name="reorderLevel"
+					label={t("item.reorderLevel")}
+					hint={t("item.reorderHint")}
+				/>
+			</Card>
+			<Card>
+				<TextField
+					form={form}
 					name="code"
 					label={t("item.code")}
 					hint={item ? undefined : t("item.codeHint")}
 					autoCapitalize="characters"
 					autoCorrect={false}
 				/>
+				<BarcodeField form={form} name="barcode" label={t("item.barcode")} />
+			</Card>
+			<Card>
+				<TextField form={form} name="description" label={t("item.description")} multiline />
+				<PhotoField form={form} name="photoId" label={t("item.photo")} />
 				<IconField form={form} name="icon" label={t("item.icon")} />
 			</Card>
 		</FormScreen>
@@ -71,7 +113,7 @@ function ItemForm({ item, category = "office" }: { item?: SupplyItem; category?:
 }
 
 export function NewItemScene({ route }: SceneProps<"NewSupplyItem">) {
-	return <ItemForm category={route.params?.category} />;
+	return <ItemForm start={route.params} />;
 }
 
 export function EditItemScene({ route: { params } }: SceneProps<"EditSupplyItem">) {

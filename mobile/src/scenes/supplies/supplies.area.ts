@@ -3,10 +3,13 @@ import { t } from "i18next";
 
 import type { Area } from "../../app/area";
 import { joinParts } from "../../locales/format";
+import { storeroomScreens } from "../storeroom/storeroom.screens";
 import { CartScene } from "./cart.component";
 import { CatalogScene } from "./catalog.component";
 import { ItemScene } from "./item.component";
 import { EditItemScene, NewItemScene } from "./item-form.component";
+import { RequestAgainScene } from "./request-again.component";
+import { ScanItemScene } from "./scan-item.component";
 import { SupplyRequestDetail } from "./supply-request.component";
 
 declare module "../../navigation/stack-params" {
@@ -14,7 +17,9 @@ declare module "../../navigation/stack-params" {
 		Catalog: undefined;
 		Cart: undefined;
 		SupplyItem: { id: string };
-		NewSupplyItem: { category: SupplyCategory } | undefined;
+		NewSupplyItem: { category?: SupplyCategory; barcode?: string } | undefined;
+		ScanSupplyItem: undefined;
+		RequestSuppliesAgain: { id: string };
 		EditSupplyItem: { id: string };
 	}
 }
@@ -26,6 +31,9 @@ export const suppliesArea: Area = {
 		NewSupplyItem: { component: NewItemScene, path: "supplies/new" },
 		SupplyItem: { component: ItemScene, path: "supplies/items/:id" },
 		EditSupplyItem: { component: EditItemScene, path: "supplies/items/:id/edit" },
+		ScanSupplyItem: { component: ScanItemScene, path: "supplies/scan" },
+		RequestSuppliesAgain: { component: RequestAgainScene, path: "supplies/again/:id" },
+		...storeroomScreens,
 	},
 	tiles: [
 		{
@@ -34,6 +42,14 @@ export const suppliesArea: Area = {
 			label: () => t("supplies:title"),
 			to: ["Catalog"],
 			count: (home) => home.openRequests?.supply,
+		},
+		{
+			module: "supplies",
+			roles: ["storekeeper"],
+			icon: "warehouse",
+			label: () => t("supplies:hub.title"),
+			to: ["Storeroom"],
+			count: (home) => home.pickupsWaiting,
 		},
 	],
 	prompts: ({ readyForPickup = [] }) =>

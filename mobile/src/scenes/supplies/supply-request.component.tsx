@@ -1,83 +1,107 @@
-import { routes, type SupplyLine } from "@purser/contract";
+import { returnableQty, setAsideQty } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { RequestViewProps } from "../../app/area";
-import { Button, FormSheet, Notice, useRouteForm } from "../../components";
+import { Button, Card, Text } from "../../components";
+import { QrCode } from "../../components/scanner";
 import { RequestFrame } from "../../layouts/requests/request-frame.component";
-import type { StepSheetProps } from "../../layouts/requests/step-sheets.component";
-import { useShowRequest } from "../../layouts/requests/use-show-request";
-import { LinesToApprove, RequestLines } from "../../layouts/supplies/request-lines.component";
+import {
+	HandOverSheet,
+	LinesToHandOver,
+	ReleaseSheet,
+} from "../../layouts/storeroom/hand-over.component";
+import { ReturnSheet } from "../../layouts/storeroom/return-sheet.component";
+import { LinesToApprove, mostToApprove } from "../../layouts/supplies/lines-to-approve.component";
+import { RequestLines } from "../../layouts/supplies/request-lines.component";
+import { useQuantities } from "../../layouts/supplies/use-quantities";
+import { useOpen } from "../../navigation/stack-params";
 import { useMembership } from "../../store/session";
-
-function HandOverSheet({ request, onClose }: StepSheetProps) {
-	const { t } = useTranslation("supplies");
-	const form = useRouteForm(routes.completeRequest, {
-		params: { id: request.id },
-		onDone: useShowRequest(onClose),
-	});
-	return (
-		<FormSheet
-			title={t("request.handOverTitle", { number: request.number })}
-			text={t("request.handOverText", { name: request.requesterName })}
-			form={form}
-			submitLabel={t("request.handOver")}
-			onClose={onClose}
-		/>
-	);
-}
 
 export function SupplyRequestDetail({ request, query }: RequestViewProps<"supply">) {
 	const { t } = useTranslation("supplies");
-	const { lines, status, actions } = request;
+	const open = useOpen();
+	const { id, lines, status, actions, pickupCode } = request;
 	const isMine = useMembership().member.id === request.requesterId;
-	const [handingOver, setHandingOver] = useState(false);
+	const isOpen = status === "submitted" || status === "approved";
+	const toApprove = useQuantities(lines, (line) => line.qty);
+	const toHandOver = useQuantities(lines, setAsideQty);
+	const [sheet, setSheet] = useState<"handOver" | "release" | "return">();
+	const sheetProps = { request, onClose: () => setSheet(undefined) };
 
-	const [lowered, setLowered] = useState<Record<string, number>>({});
-	const qtyOf = (line: SupplyLine) => lowered[line.itemId] ?? line.qty;
-	const mayApprove = actions.includes("approve");
-	const nothingLeft = mayApprove && lines.every((line) => qtyOf(line) === 0);
+	const buttons = [
+		actions.includes("release") && (
+			<Button
+				key="release"
+				look="outline"
+				danger
+				label={t("release.button")}
+				needsServer
+				onPress={() => setSheet("release")}
+			/>
+		),
+		actions.includes("complete") && (
+			<Button
+				key="handOver"
+				label={t(toHandOver.changed ? "request.handOverFewer" : "request.handOver")}
+				disabled={
+					toHandOver.allZero || lines.some((line) => toHandOver.of(line) > setAsideQty(line))
+				}
+				needsServer
+				onPress={() => setSheet("handOver")}
+			/>
+		),
+		actions.includes("return") && lines.some(returnableQty) && (
+			<Button
+				key="return"
+				look="outline"
+				label={t("return.button")}
+				needsServer
+				onPress={() => setSheet("return")}
+			/>
+		),
+		isMine && !isOpen && (
+			<Button
+				key="again"
+				label={t("again.title")}
+				onPress={() => open(["RequestSuppliesAgain", { id }])}
+			/>
+		),
+	].filter(Boolean);
 
 	return (
 		<RequestFrame
 			request={request}
 			query={query}
 			summary={request.reason}
-			stagesAhead={
-				status === "submitted" || status === "approved" ? [{ title: t("request.pickup") }] : []
-			}
+			stagesAhead={isOpen ? [{ title: t("request.pickup") }] : []}
 			eventTitles={{ complete: t("request.handedOver") }}
 			approval={{
-				label: lines.some((line) => qtyOf(line) !== line.qty)
-					? t("request.approveChanged")
-					: undefined,
-				body: { lines: lines.map((line) => ({ itemId: line.itemId, qty: qtyOf(line) })) },
-				disabled: nothingLeft || lines.some((line) => qtyOf(line) > Math.min(line.qty, line.stock)),
+				label: toApprove.changed ? t("request.approveChanged") : undefined,
+				body: toApprove.asBody,
+				disabled:
+					toApprove.allZero || lines.some((line) => toApprove.of(line) > mostToApprove(line)),
 			}}
-			buttons={
-				actions.includes("complete") && (
-					<Button label={t("request.handOver")} needsServer onPress={() => setHandingOver(true)} />
-				)
-			}
+			buttons={buttons.length > 0 && buttons}
 		>
-			{isMine && status === "approved" && (
-				<Notice
-					tone="info"
-					icon="package-variant-closed-check"
-					text={t("request.readyHint", { number: request.number })}
-				/>
+			{!!pickupCode && (
+				<Card>
+					<QrCode label={t("request.pickupCode")} code={pickupCode} />
+					<Text variant="caption" centred>
+						{t("request.showCode")}
+					</Text>
+				</Card>
 			)}
-			{mayApprove ? (
-				<LinesToApprove
-					lines={lines}
-					qtyOf={qtyOf}
-					onChange={(line, qty) => setLowered({ ...lowered, [line.itemId]: qty })}
-				/>
+			{actions.includes("approve") ? (
+				<LinesToApprove request={request} quantities={toApprove} />
+			) : actions.includes("complete") ? (
+				<LinesToHandOver request={request} quantities={toHandOver} />
 			) : (
-				<RequestLines lines={lines} />
+				<RequestLines request={request} />
 			)}
-			{nothingLeft && <Notice tone="waiting" text={t("request.nothingLeft")} />}
-			{handingOver && <HandOverSheet request={request} onClose={() => setHandingOver(false)} />}
+			{sheet === "handOver" && <HandOverSheet {...sheetProps} quantities={toHandOver} />}
+			{sheet === "release" && <ReleaseSheet {...sheetProps} />}
+			{sheet === "return" && <ReturnSheet {...sheetProps} />}
 		</RequestFrame>
 	);
 }

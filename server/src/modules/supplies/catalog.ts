@@ -12,11 +12,13 @@ import {
 	found,
 	handle,
 	hasChanges,
+	type MemberContext,
 	type OrgDb,
 	readCursor,
 	Refusal,
 	toPage,
 } from "../../platform";
+import { attachPhotos } from "../files";
 import { exactCost, readItem, selectItem } from "./items";
 import { moveStock } from "./ledger";
 
@@ -43,6 +45,15 @@ async function findItem(db: OrgDb, scanned: string): Promise<SupplyItem> {
 			.where("barcode", "=", sql<string>`any (${barcodeSpellings(scanned)})`)
 			.executeTakeFirst());
 	if (!item) throw new Refusal(404, "not_found", "No item has this code or barcode.");
+	return item;
+}
+
+/** Reads an item that was just saved, and makes the photo that was sent with it its own. */
+async function withPhoto(context: MemberContext, id: string, photoId: string | null | undefined) {
+	const item = await readItem(context.db, id);
+	if (photoId !== undefined) {
+		await attachPhotos(context, { kind: "supplyItem", id }, photoId ? [photoId] : [], "photoId");
+	}
 	return item;
 }
 
@@ -81,10 +92,11 @@ export const catalogHandlers = [
 			.returning("id")
 			.executeTakeFirstOrThrow();
 		await moveStock(call, { kind: "opening" }, [{ itemId: id, delta: stock }]);
-		return readItem(call.db, id);
+		return withPhoto(call, id, details.photoId);
 	}),
 	handle(routes.getSupplyItem, ({ db, params }) => readItem(db, params.id)),
-	handle(routes.updateSupplyItem, async ({ db, org, params, body }) => {
+	handle(routes.updateSupplyItem, async (call) => {
+		const { db, org, params, body } = call;
 		// An item always has a code, so an emptied one stays as it was.
 		const changes = {
 			...body,
@@ -94,7 +106,7 @@ export const catalogHandlers = [
 		if (hasChanges(changes)) {
 			await db.updateTable("supplyItems").set(changes).where("id", "=", params.id).execute();
 		}
-		return readItem(db, params.id);
+		return withPhoto(call, params.id, body.photoId);
 	}),
 	handle(routes.archiveSupplyItem, ({ db, params }) => archiveItem(db, params.id)),
 ];

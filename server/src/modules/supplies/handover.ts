@@ -1,12 +1,10 @@
-import type { StepBody } from "@purser/contract";
+import { setAsideQty, type StepBody } from "@purser/contract";
 import { sql } from "kysely";
 
 import { invalid, type OrgContext } from "../../platform";
 import { followWithStep, type RequestRecord } from "../requests";
 import { moveStock } from "./ledger";
 import { type Line, lockLines, quantitiesWithin, updateLines } from "./lines";
-
-const setAside = (line: Line) => line.approvedQty ?? 0;
 
 /** Each line's `qty` leaves the shelf, and the rest of what was set aside goes back in stock. */
 async function endPickup(
@@ -20,8 +18,8 @@ async function endPickup(
 		cause,
 		lines.map((line) => ({
 			...line,
-			delta: setAside(line) - line.qty,
-			pickupDelta: -setAside(line),
+			delta: setAsideQty(line) - line.qty,
+			pickupDelta: -setAsideQty(line),
 		})),
 	);
 }
@@ -35,17 +33,17 @@ export async function handOver(
 	const lowered = quantitiesWithin(
 		approved,
 		body.lines ?? [],
-		setAside,
+		setAsideQty,
 		(limit) => `hand over no more than the ${limit} approved.`,
 	);
 	const lines = approved.map((line) => ({
 		...line,
-		qty: lowered.get(line.itemId) ?? setAside(line),
+		qty: lowered.get(line.itemId) ?? setAsideQty(line),
 	}));
 	if (lines.every((line) => line.qty === 0)) {
 		throw invalid({ lines: "Hand over at least one item, or release the request." });
 	}
-	if (!body.reason && lines.some((line) => line.qty < setAside(line))) {
+	if (!body.reason && lines.some((line) => line.qty < setAsideQty(line))) {
 		throw invalid({ reason: "Say why you are handing over fewer." });
 	}
 	await endPickup(context, { kind: "handover", request, note: body.reason }, lines);

@@ -11,6 +11,7 @@ import { countHandler } from "./counts";
 import { deliveryHandlers } from "./deliveries";
 import { describeSupplyRequest } from "./describe";
 import { handOver, release, releasePickupsOf } from "./handover";
+import { labelHandler } from "./labels";
 import { movementHandlers } from "./movements";
 import { pickupHandlers, pickupsAtHome } from "./pickups";
 import { takeReturn } from "./returns";
@@ -43,6 +44,7 @@ export const suppliesModule: ServerModule = {
 		...deliveryHandlers,
 		...pickupHandlers,
 		countHandler,
+		labelHandler,
 		reversalHandler,
 		handle(routes.createSupplyRequest, (call) => submitSupplyRequest(call, call.body)),
 	],
@@ -57,6 +59,7 @@ export const suppliesModule: ServerModule = {
 		),
 		pickup_code_taken: conflict("busy", "That didn't go through. Try again."),
 	},
+	fileReaders: { supplyItem: () => true },
 	home: pickupsAtHome,
 	onMemberLeft: releasePickupsOf,
 	hasRecordedMoney: hasRecordedCosts,

@@ -15,7 +15,8 @@ export const selectLines = (db: OrgDb, requestId: string) =>
 			"line.handedQty",
 			"line.returnedQty",
 		])
-		.select(["item.code", "item.name", "item.unit", "item.icon", "item.shelf", "item.stock"])
+		.select(["item.code", "item.name", "item.unit", "item.icon", "item.photoId"])
+		.select(["item.shelf", "item.stock"])
 		.select(
 			sql<
 				string | null

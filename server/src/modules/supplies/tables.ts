@@ -12,6 +12,7 @@ declare module "../../platform/database" {
 			category: SupplyCategory;
 			unit: string;
 			icon: Generated<SupplyIcon>;
+			photoId: string | null;
 			barcode: string | null;
 			description: string | null;
 			shelf: string | null;
