@@ -12,6 +12,18 @@ test("an employee's screens", async ({ people, openApp, expectedFailures }) => {
 	await field(page, "Reason").fill("Line 2 changeover on Monday");
 	await capture(page, "supplies-cart");
 
+	await page.goto("/supplies");
+	await text(page, "Request again").click();
+	await capture(page, "supplies-past-requests");
+	await sheet(page).getByRole("button", { name: /SUP-/ }).nth(2).click();
+	await capture(page, "supplies-request-again");
+	await page.goto("/supplies/scan");
+	await field(page, "Barcode or item code").fill("2000000000039");
+	await capture(page, "supplies-scan");
+	await button(page, "Check").click();
+	await button(page, "Add to request").click();
+	await capture(page, "supplies-item-for-staff");
+
 	await page.goto("/requests");
 	await expect(text(page, "Ready for pickup")).toBeVisible();
 	await capture(page, "requests-mine");
@@ -40,14 +52,16 @@ test("an approver's screens", async ({ people, openApp }) => {
 
 test("a storekeeper's screens", async ({ people, openApp }) => {
 	const page = await openApp(people.tomas, "/supplies");
-	await page.getByRole("searchbox").fill("safety");
-	await text(page, "Safety glasses").click();
+	await page.getByRole("searchbox").fill("nitrile");
+	await text(page, "Nitrile gloves, M").click();
 	await expect(text(page, "Opening stock")).toBeVisible();
 	await capture(page, "supplies-item");
 	await button(page, "More actions").click();
 	await capture(page, "supplies-item-menu");
 	await button(page, "Edit item").click();
 	await capture(page, "supplies-item-form");
+	await button(page, /^Icon/).scrollIntoViewIfNeeded();
+	await capture(page, "supplies-item-form-end");
 	await button(page, /^Icon/).click();
 	await capture(page, "supplies-icon-picker");
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { mergeLines } from "./lines";
+import { inShelfOrder, mergeLines } from "./lines";
 
 const anyLines = fc.array(fc.record({ itemId: fc.constantFrom("a", "b", "c"), qty: fc.nat(1000) }));
 
@@ -14,6 +14,15 @@ test("merging leaves one line per item, with its total, in order of first mentio
 			expect(mergeLines(lines)).toEqual(
 				itemIds.map((itemId) => ({ itemId, qty: totalOf(itemId) })),
 			);
+		}),
+	);
+});
+
+test("shelf order counts numbers as numbers, and puts lines without a shelf last", () => {
+	const walk = ["a1", "A2", "A10", "B1", null].map((shelf) => ({ shelf }));
+	fc.assert(
+		fc.property(fc.shuffledSubarray(walk, { minLength: walk.length }), (lines) => {
+			expect(inShelfOrder(lines)).toEqual(walk);
 		}),
 	);
 });

@@ -93,4 +93,6 @@ export const suppliesHome = z.object({
 	readyForPickup: z.array(requestSummary),
 	/** For storekeepers: how many requests wait to be collected. */
 	pickupsWaiting: z.number(),
+	/** For admins, who are led through setting up. */
+	catalogIsEmpty: z.boolean(),
 });

@@ -8,6 +8,7 @@ import { quantity, supplyItem } from "./item";
 export const supplyWorkflow: Workflow = {
 	module: "supplies",
 	prefix: "SUP",
+	news: { approve: "is ready for pickup", complete: "was handed over" },
 	steps: [
 		...decisionSteps,
 		{ action: "complete", from: ["approved"], to: "completed", by: ["storekeeper"], todo: true },

@@ -2,8 +2,9 @@ import { supplyCategories, type SupplyItem } from "@purser/contract";
 import { isWeekend, subDays, subMinutes } from "date-fns";
 
 import type { Person } from "../staff";
-import { sampleCatalog } from "./catalog";
+import { sampleCatalog, sampleDetails } from "./catalog";
 import { historyDays, type Sample } from "./organisation";
+import { storeroomWork } from "./storeroom";
 
 const reasons = {
 	office: [
@@ -26,17 +27,29 @@ async function stockShelves({ people, travel }: Sample) {
 	travel(historyDays, 10);
 	const items: SupplyItem[] = [];
 	for (const category of supplyCategories) {
-		for (const [name, unit, stock, icon] of sampleCatalog[category]) {
+		for (const [index, entry] of sampleCatalog[category].entries()) {
+			const [name, unit, stock, icon, unitCost] = entry;
 			const code = `${category === "office" ? "OFF" : "PRD"}-${String(items.length + 1).padStart(4, "0")}`;
+			const shelf = `${(category === "office" ? "ABC" : "DEF").charAt(index % 3)}${Math.floor(index / 3) + 1}`;
+			const details = {
+				shelf,
+				unitCost,
+				reorderLevel: Math.ceil(stock / 4),
+				...sampleDetails[name],
+			};
 			items.push(
-				await people.tomas.createSupplyItem({ body: { name, code, category, unit, stock, icon } }),
+				await people.tomas.createSupplyItem({
+					body: { name, code, category, unit, stock, icon, ...details },
+				}),
 			);
 		}
 	}
 	return items;
 }
 
-async function addPastRequests({ server, people, travel, random }: Sample, items: SupplyItem[]) {
+async function addPastRequests(sample: Sample, items: SupplyItem[]) {
+	const { server, people, travel, random } = sample;
+	const workByDaysAgo = storeroomWork(sample, items);
 	const { mei, jakub, sara, elena, daniel, ingrid, alex, tomas } = people;
 	const teams = [
 		{ requester: mei, approver: daniel, category: "production" },
@@ -46,6 +59,8 @@ async function addPastRequests({ server, people, travel, random }: Sample, items
 	] as const;
 
 	for (let daysAgo = historyDays - 1; daysAgo > 1; daysAgo--) {
+		travel(daysAgo, 7.5);
+		await workByDaysAgo[daysAgo]?.();
 		if (isWeekend(subDays(new Date(), daysAgo))) continue;
 		travel(daysAgo, random.number.float({ min: 8, max: 12 }));
 		const { requester, approver, category } = random.helpers.arrayElement(teams);

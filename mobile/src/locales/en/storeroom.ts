@@ -12,7 +12,7 @@ export const storeroom = {
 		receiveHint: "One item or several",
 		count: "Count an item",
 		countHint: "Check the shelf against the books",
-		items: "Items",
+		items: "Supply items",
 		itemsHint: "Add, edit and see every movement",
 		labelsHint: "Print QR labels to scan",
 		records: "Records",

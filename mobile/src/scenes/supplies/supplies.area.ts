@@ -52,6 +52,15 @@ export const suppliesArea: Area = {
 			count: (home) => home.pickupsWaiting,
 		},
 	],
+	adminLinks: [
+		{
+			module: "supplies",
+			icon: "package-variant-closed",
+			label: () => t("supplies:hub.items"),
+			hint: () => t("supplies:hub.itemsHint"),
+			to: ["Catalog"],
+		},
+	],
 	prompts: ({ readyForPickup = [] }) =>
 		readyForPickup.map(({ id, number, partCount }) => ({
 			key: id,

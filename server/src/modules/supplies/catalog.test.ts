@@ -1,4 +1,5 @@
 import { serverForThisFile, staffedOrg } from "@purser/test";
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
 const server = await serverForThisFile();
@@ -84,4 +85,56 @@ test("an item is archived only once off open requests, and its history stays", a
 	expect((await mei.listSupplyItems()).items).toEqual([]);
 	await expect(ask(mei, [item, 1])).rejects.toThrow(/422.*not in the catalog/);
 	expect((await mei.getRequest({ params: request })).lines[0].name).toBe("Fax rolls");
+});
+
+test("an item is found by its code in any case, or its barcode however it is padded", async () => {
+	const { mei, tomas, addItem } = await staffedOrg(server);
+	const tape = await addItem("Tape", 1, { code: "Größe-7", barcode: "036000291452" });
+	const find = async (code) => (await mei.attempt.findSupplyItem({ query: { code } })).body.id;
+	for (const code of ["GRÖßE-7", " 036000291452 ", "0036000291452"])
+		expect(await find(code)).toBe(tape.id);
+	expect(await find("0360002")).toBeUndefined();
+	await expect(addItem("Twin", 1, { barcode: "036000291452" })).rejects.toThrow(
+		/409.*this barcode/,
+	);
+	await tomas.archiveSupplyItem({ params: tape });
+	expect(await find("Größe-7")).toBeUndefined();
+});
+
+test("optional details are exact, and can be cleared", async () => {
+	const { tomas, addItem } = await staffedOrg(server);
+	const item = await addItem("Pens", 5, { unitCost: "4,5", shelf: "B4", reorderLevel: 0 });
+	expect(item).toMatchObject({ unitCost: "4.50", shelf: "B4", reorderLevel: 0 });
+	await expect(addItem("Drill", 1, { unitCost: "1.000" })).rejects.toThrow(/422.*unitCost/);
+	const body = { unitCost: "", shelf: null, reorderLevel: null };
+	expect(await tomas.updateSupplyItem({ params: item, body })).toMatchObject({
+		...body,
+		unitCost: null,
+	});
+});
+
+test("an item's photo is every member's to see, until it is taken off", async () => {
+	const { mei, tomas, addItem } = await staffedOrg(server);
+	const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: "teal" } })
+		.png()
+		.toBuffer();
+	const upload = (person) => person.uploadPhoto({ body: new File([bytes], "pens.png") });
+	await expect(addItem("Pens", 1, { photoId: (await upload(mei)).id })).rejects.toThrow(/422/);
+
+	const photo = await upload(tomas);
+	const item = await addItem("Pens", 1, { photoId: photo.id });
+	await tomas.updateSupplyItem({ params: item, body: { name: "Blue pens" } });
+	expect((await mei.attempt.getFile({ params: photo })).status).toBe(200);
+	await tomas.updateSupplyItem({ params: item, body: { photoId: null } });
+	expect((await mei.attempt.getFile({ params: photo })).status).toBe(404);
+});
+
+test("labels come in shelf order, across pages and for one aisle", async () => {
+	const { tomas, addItem } = await staffedOrg(server);
+	for (const shelf of ["B1", null, "A10", "A2", "A1"]) await addItem("Screws", 1, { shelf });
+	const shelves = async (query) =>
+		(await tomas.listShelfLabels({ query })).items.map(({ shelf }) => shelf);
+	const { nextCursor: cursor } = await tomas.listShelfLabels({ query: { limit: 2 } });
+	expect(await shelves({ cursor })).toEqual(["A10", "B1", null]);
+	expect(await shelves({ q: "a" })).toEqual(["A1", "A2", "A10"]);
 });

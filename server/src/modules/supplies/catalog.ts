@@ -19,7 +19,7 @@ import {
 	toPage,
 } from "../../platform";
 import { attachPhotos } from "../files";
-import { exactCost, readItem, selectItem } from "./items";
+import { exactCost, readItem, selectItem, selectListedItems } from "./items";
 import { moveStock } from "./ledger";
 
 async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>) {
@@ -34,10 +34,7 @@ async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>)
 
 /** A shelf label holds the item's code, so a code wins over another item's barcode. */
 async function findItem(db: OrgDb, scanned: string): Promise<SupplyItem> {
-	const listed = db
-		.selectFrom("supplyItems")
-		.selectAll()
-		.where(sql<boolean>`not archived`);
+	const listed = selectListedItems(db).selectAll();
 	const codeKey = sql<string>`(select lower(${scanned}::text collate "und-x-icu")) collate "C"`;
 	const item =
 		(await listed.where("codeKey", "=", codeKey).executeTakeFirst()) ??

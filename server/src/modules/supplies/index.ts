@@ -1,9 +1,16 @@
 import "./tables";
 
-import { maxQuantity, routes } from "@purser/contract";
+import { actsAs, type Home, maxQuantity, routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { conflict, handle, type OrgContext, type ServerModule, taken } from "../../platform";
+import {
+	conflict,
+	handle,
+	type MemberContext,
+	type OrgContext,
+	type ServerModule,
+	taken,
+} from "../../platform";
 import type { RequestKind } from "../requests";
 import { takeStock } from "./approval";
 import { catalogHandlers } from "./catalog";
@@ -11,6 +18,7 @@ import { countHandler } from "./counts";
 import { deliveryHandlers } from "./deliveries";
 import { describeSupplyRequest } from "./describe";
 import { handOver, release, releasePickupsOf } from "./handover";
+import { selectListedItems } from "./items";
 import { labelHandler } from "./labels";
 import { movementHandlers } from "./movements";
 import { pickupHandlers, pickupsAtHome } from "./pickups";
@@ -26,6 +34,13 @@ const supplyKind: RequestKind<"supply"> = {
 	describe: describeSupplyRequest,
 	effects: { approve: takeStock, complete: handOver, release, return: takeReturn },
 };
+
+async function home(context: MemberContext): Promise<Home> {
+	const pickups = await pickupsAtHome(context);
+	if (!actsAs(context.actor, "admin")) return pickups;
+	const anyItem = await selectListedItems(context.db).select("id").limit(1).executeTakeFirst();
+	return { ...pickups, catalogIsEmpty: !anyItem };
+}
 
 async function hasRecordedCosts({ db }: OrgContext) {
 	const { rows } = await sql`
@@ -60,7 +75,7 @@ export const suppliesModule: ServerModule = {
 		pickup_code_taken: conflict("busy", "That didn't go through. Try again."),
 	},
 	fileReaders: { supplyItem: () => true },
-	home: pickupsAtHome,
+	home,
 	onMemberLeft: releasePickupsOf,
 	hasRecordedMoney: hasRecordedCosts,
 };

@@ -6,6 +6,9 @@ import { conflict, exactAmount, found, type OrgDb } from "../../platform";
 export const selectItem = (db: OrgDb, id: string) =>
 	db.selectFrom("supplyItems").selectAll().where("id", "=", id);
 
+export const selectListedItems = (db: OrgDb) =>
+	db.selectFrom("supplyItems").where(sql<boolean>`not archived`);
+
 /** In order of id, which is the order to lock them in. */
 export const selectItems = (db: OrgDb, ids: readonly string[]) =>
 	db
