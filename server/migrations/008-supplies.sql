@@ -73,6 +73,8 @@ create table supply_requests (
 	foreign key (org_id, request_id) references requests
 );
 call isolate('supply_requests');
+-- For finding a past handover. It doesn't name the status, so that approval updates no index.
+create index on requests (org_id, created_at, id) where kind = 'supply' and not waiting;
 
 create table supply_lines (
 	org_id uuid not null default current_org(),

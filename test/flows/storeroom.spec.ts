@@ -1,7 +1,5 @@
 import { readFile } from "node:fs/promises";
 
-import { extractText } from "unpdf";
-
 import { button, expect, field, sheet, staffedOrg, test, text } from "../support/browser";
 
 async function scan(page, label, code) {
@@ -150,10 +148,15 @@ test("shelf labels print 21 to a sheet, with names as text", async ({ server, op
 		Array.from({ length: 22 }, (_, n) => addItem("<b>Bolts</b>", 1, { shelf: `A${n + 1}` })),
 	);
 	const page = await openApp(tomas, "/storeroom/labels");
-	const download = page.waitForEvent("download");
-	await button(page, "Print all").click();
-	const pdf = await readFile(await (await download).path());
-	const { text: pages } = await extractText(new Uint8Array(pdf));
-	expect(pages).toHaveLength(2);
-	expect(pages[1]).toMatch(/^A22\s+<b>Bolts<\/b>/);
+	const [printing, download] = await Promise.all([
+		page.waitForRequest("**/dev/print"),
+		page.waitForEvent("download"),
+		button(page, "Print all").click(),
+	]);
+	const pdf = await readFile(await download.path(), "latin1");
+	expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(2);
+
+	const paper = await page.context().newPage();
+	await paper.setContent(printing.postData());
+	await expect(paper.locator("section").last()).toHaveText(/A22\s*<b>Bolts<\/b>\s*ITM-/);
 });

@@ -22,16 +22,16 @@ test("pickups", async ({ people, openApp }) => {
 test("stock", async ({ people, openApp }) => {
 	const gloves = await people.tomas.findSupplyItem({ query: { code: "2000000000022" } });
 	const page = await openApp(people.tomas, `/supplies/items/${gloves.id}`);
-	await text(page, /^Returned/).scrollIntoViewIfNeeded();
+	await text(page, "Opening stock").scrollIntoViewIfNeeded();
 	await capture(page, "storeroom-movements");
 	await text(page, /^Returned/).click();
 	await capture(page, "storeroom-movement-menu");
 	await text(sheet(page), "Reverse entry").click();
 	await capture(page, "storeroom-reverse");
-	await button(sheet(page), "Back").click();
-	await text(page, /^Handed over/)
-		.first()
-		.click();
+	await page.goto("/storeroom");
+	await text(page, "Take a return").click();
+	await capture(page, "storeroom-picked-up");
+	await text(page, "Jakub Nowak").first().click();
 	await button(page, "Take a return").click();
 	await capture(page, "storeroom-return");
 

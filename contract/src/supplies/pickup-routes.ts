@@ -8,8 +8,9 @@ import { supplyItem } from "./item";
 import { linesInput } from "./supply-request";
 
 const supplyPickup = requestSummary.extend({
-	approvedAt: instant,
-	/** What was approved, in shelf order. */
+	/** When it was approved or, once collected, handed over. */
+	since: instant,
+	/** What was approved or handed over, in shelf order. */
 	lines: z.array(
 		supplyItem
 			.pick({ name: true, unit: true, shelf: true })
@@ -22,9 +23,13 @@ export const pickupRoutes = {
 	listSupplyPickups: route({
 		method: "GET",
 		path: "/supply-pickups",
-		summary: "Approved requests that wait to be collected, oldest first",
+		summary:
+			"Approved requests that wait to be collected, oldest first, or collected ones, newest first",
 		...forStorekeepers,
-		query: searchQuery.extend({ itemId: id.optional() }),
+		query: searchQuery.extend({
+			view: z.enum(["waiting", "collected"]).default("waiting"),
+			itemId: id.optional(),
+		}),
 		response: pageOf(supplyPickup),
 	}),
 	findSupplyPickup: route({

@@ -4,7 +4,7 @@ import type { Sample } from "./organisation";
 
 /** The storekeeper's month, by how many days ago each thing happened. It leaves no item with less. */
 export function storeroomWork(
-	{ people: { jakub, daniel, tomas } }: Sample,
+	{ server, people: { jakub, daniel, tomas } }: Sample,
 	items: SupplyItem[],
 ): Record<number, () => Promise<unknown>> {
 	const idOf = (name: string) => items.find((item) => item.name === name)?.id ?? "";
@@ -12,16 +12,19 @@ export function storeroomWork(
 
 	async function approved(itemId: string, qty: number, reason: string) {
 		const params = await jakub.createSupplyRequest({ body: { reason, lines: [{ itemId, qty }] } });
-		return daniel.approveRequest({ params });
+		server.clock.advance({ minutes: 10 });
+		await daniel.approveRequest({ params });
+		server.clock.advance({ minutes: 15 });
+		return params;
 	}
-	const useGloves = (qty: number) => async () =>
+	const collectGloves = (qty: number) => async () =>
 		tomas.completeRequest({ params: await approved(gloves.id, qty, "Gloves for the paint shop") });
 
 	return {
 		34: () =>
 			tomas.receiveSupplyItem({ params: gloves, body: { qty: 21, reference: "Safeline 7731" } }),
-		27: useGloves(7),
-		24: useGloves(8),
+		27: collectGloves(7),
+		24: collectGloves(8),
 		21: () =>
 			tomas.receiveSupplyDelivery({
 				body: {
@@ -33,12 +36,12 @@ export function storeroomWork(
 					],
 				},
 			}),
-		17: useGloves(9),
+		17: collectGloves(9),
 		async 15() {
 			const params = await approved(idOf("Hard hat, white"), 3, "Site visit");
 			await tomas.releaseSupplyRequest({ params, body: { reason: "The visit was called off." } });
 		},
-		12: useGloves(12),
+		12: collectGloves(12),
 		async 10() {
 			const params = { id: idOf("Sticky notes") };
 			await tomas.receiveSupplyItem({ params, body: { qty: 240, reference: "Papyra 1182" } });
@@ -50,8 +53,10 @@ export function storeroomWork(
 			await tomas.receiveSupplyItem({ params, body: { qty: 24, reference: "Papyra 1182" } });
 		},
 		async 7() {
+			const params = await collectGloves(12)();
+			server.clock.advance({ hours: 7 });
 			await tomas.returnSupplies({
-				params: await useGloves(12)(),
+				params,
 				body: { lines: [{ itemId: gloves.id, qty: 2 }], reason: "Unopened" },
 			});
 		},

@@ -68,6 +68,7 @@ export function ShelfMoved({ item, expected }: { item: SupplyItem; expected: num
 							<MovementRow
 								key={movement.id}
 								movement={movement}
+								onShelf
 								onPress={id ? () => open(["Request", { id }]) : undefined}
 							/>
 						);

@@ -32,14 +32,19 @@ function detailOf(
 	}
 }
 
-/** What happened and why, who did it and when, and the balance after. */
-export function MovementRow({
-	movement,
-	onPress,
-}: {
+interface MovementRowProps {
 	movement: StockMovement;
+	/** Shows the change on the shelf, in place of the change in stock and its balance. */
+	onShelf?: boolean;
 	onPress?: () => void;
-}) {
+}
+
+/** What happened and why, who did it and when, and the balance after. */
+export function MovementRow({ movement, onShelf, onPress }: MovementRowProps) {
+	const { delta, pickupDelta, stockAfter } = movement;
+	const figure = onShelf
+		? { value: signed(delta + pickupDelta), note: t("supplies:movements.onTheShelf") }
+		: { value: signed(delta), note: t("supplies:left", { stock: formatNumber(stockAfter) }) };
 	const why = joinParts(detailOf(movement, useMembership().org.currency), movement.note);
 	return (
 		<Row
@@ -62,12 +67,7 @@ export function MovementRow({
 					</Inline>
 				</>
 			}
-			trailing={
-				<RowFigure
-					value={signed(movement.delta)}
-					note={t("supplies:left", { stock: formatNumber(movement.stockAfter) })}
-				/>
-			}
+			trailing={<RowFigure {...figure} />}
 			onPress={onPress}
 		/>
 	);

@@ -10,6 +10,7 @@ import { useOpen } from "../../navigation/stack-params";
 export function PickupRow({ pickup }: { pickup: SupplyPickup }) {
 	const { t } = useTranslation("supplies");
 	const open = useOpen();
+	const view = pickup.status === "approved" ? "waiting" : "collected";
 	return (
 		<Touchable style={styles.pickup} onPress={() => open(["Request", { id: pickup.id }])}>
 			<Row
@@ -17,7 +18,7 @@ export function PickupRow({ pickup }: { pickup: SupplyPickup }) {
 				title={pickup.requesterName}
 				subtitle={joinParts(
 					pickup.number,
-					t("pickups.approved", { ago: formatAgo(pickup.approvedAt) }),
+					t(`pickups.${view}.since`, { ago: formatAgo(pickup.since) }),
 				)}
 				trailing={<Icon name="chevron-right" color="hint" />}
 			/>

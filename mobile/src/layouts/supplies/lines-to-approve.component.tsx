@@ -60,7 +60,7 @@ export function LinesToApprove({
 								line={line}
 								quantities={quantities}
 								max={mostToApprove(line)}
-								caption={joinParts(t("request.requested", figures), t("inStock", figures))}
+								caption={`${t("request.requested", figures)}\n${joinParts(line.unit, t("inStock", figures))}`}
 								warning={t(exceedsStock(line) ? "onlyInStock" : "request.tooMany", figures)}
 							/>
 							<Inline>

@@ -59,6 +59,12 @@ export function StoreroomScene() {
 						onPress={to("ReceiveSupplies")}
 					/>
 					<Row
+						icon="keyboard-return"
+						title={t("return.button")}
+						subtitle={t("hub.returnHint")}
+						onPress={to("SupplyPickups", { view: "collected" })}
+					/>
+					<Row
 						icon="clipboard-list-outline"
 						title={t("hub.count")}
 						subtitle={t("hub.countHint")}

@@ -8,7 +8,7 @@ import { StoreroomScene } from "./storeroom.component";
 declare module "../../navigation/stack-params" {
 	interface StackParams {
 		Storeroom: undefined;
-		SupplyPickups: undefined;
+		SupplyPickups: { view?: "waiting" | "collected" } | undefined;
 		ScanSupplyPickup: undefined;
 		ReceiveSupplies: { itemId: string } | undefined;
 		CountSupplyItem: { id: string };

@@ -37,7 +37,7 @@ async function shelfMoved(db: OrgDb, item: SupplyItem, expected: number) {
 }
 
 async function belowAwaitingPickup(db: OrgDb, item: SupplyItem, problem: string) {
-	const waiting = await selectPickups(db, item.id)
+	const waiting = await selectPickups(db, { itemId: item.id })
 		.orderBy("r.createdAt")
 		.limit(maxRequestsNamed + 1)
 		.execute();

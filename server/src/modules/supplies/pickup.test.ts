@@ -65,6 +65,10 @@ test("handing over fewer needs a reason, and puts the rest back", async () => {
 	});
 	expect([lines[0].handedQty, timeline.at(-1).note]).toEqual([3, "Needs only 3"]);
 	expect(await figuresOf(gloves)).toEqual([7, 0]);
+	const { items } = await tomas.listSupplyPickups({
+		query: { view: "collected", q: params.number },
+	});
+	expect(items).toMatchObject([{ since: timeline.at(-1).at, lines: [{ qty: 3 }] }]);
 });
 
 test("releasing puts everything back, once", async () => {

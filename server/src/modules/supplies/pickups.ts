@@ -23,33 +23,42 @@ import { selectRequests } from "../requests";
 
 const pickupsOnHome = 3;
 
-/** Requests whose goods wait on the shelf: all of them, or those that hold some of one item. */
-export function selectPickups(db: OrgDb, itemId?: string) {
-	const pickups = selectRequests(db).where(
-		sql<boolean>`r.waiting and r.kind = 'supply' and r.status = 'approved'`,
-	);
+// Each is spelled as its index on requests is.
+const views = {
+	waiting: sql<boolean>`r.kind = 'supply' and r.waiting and r.status = 'approved'`,
+	collected: sql<boolean>`r.kind = 'supply' and not r.waiting and r.status = 'completed'`,
+};
+
+type PickupQuery = QueryOf<Routes["listSupplyPickups"]>;
+
+/** By default, every request whose goods wait on the shelf. */
+export function selectPickups(db: OrgDb, { view = "waiting", itemId }: Partial<PickupQuery> = {}) {
+	const pickups = selectRequests(db).where(views[view]);
 	if (!itemId) return pickups;
 	return pickups.where(sql<boolean>`exists (
-		select from supply_lines where request_id = r.id and item_id = ${itemId} and approved_qty > 0)`);
+		select from supply_lines
+		where request_id = r.id and item_id = ${itemId} and coalesce(handed_qty, approved_qty) > 0)`);
 }
 
-const approvedAt = sql<string>`(
-	select at from request_events where request_id = r.id and action = 'approve')`.as("approvedAt");
+const since = sql<string>`(
+	select min(at) from request_events where request_id = r.id and status = r.status)`.as("since");
 
-const approvedLines = sql<SupplyPickup["lines"]>`(
+const goods = sql<SupplyPickup["lines"]>`(
 	select json_agg(json_build_object(
-		'itemId', item.id, 'name', item.name, 'unit', item.unit, 'shelf', item.shelf, 'qty', line.approved_qty
+		'itemId', item.id, 'name', item.name, 'unit', item.unit, 'shelf', item.shelf,
+		'qty', coalesce(handed_qty, approved_qty)
 	) order by line.position)
 	from supply_lines line join supply_items item on item.id = line.item_id
-	where line.request_id = r.id and line.approved_qty > 0)`.as("lines");
+	where line.request_id = r.id and coalesce(handed_qty, approved_qty) > 0)`.as("lines");
 
-async function listPickups(db: OrgDb, query: QueryOf<Routes["listSupplyPickups"]>) {
-	const matching = selectPickups(db, query.itemId)
-		.select([approvedAt, approvedLines])
+async function listPickups(db: OrgDb, query: PickupQuery) {
+	const matching = selectPickups(db, query)
+		.select([since, goods])
 		.where((eb) =>
 			eb.or([matchesSearch("r.search", query.q), matchesSearch("requester.search", query.q)]),
 		);
-	const { items, nextCursor } = await paginate(matching, query, ["r.createdAt", "r.id"]);
+	const direction = query.view === "waiting" ? "asc" : "desc";
+	const { items, nextCursor } = await paginate(matching, query, ["r.createdAt", "r.id"], direction);
 	return {
 		items: items.map((pickup) => ({ ...pickup, lines: inShelfOrder(pickup.lines) })),
 		nextCursor,
