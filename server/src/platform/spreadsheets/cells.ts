@@ -6,19 +6,17 @@ import type { Cell } from "./grid";
 import { wordKey } from "./headers";
 import { money, whole } from "./number-cells";
 
-/** Without stray or invisible spaces. Line breaks stay. */
-export const tidyText = (text: string): string =>
+/** Without stray or invisible spaces. */
+export const tidyText = (text: string, multiline = false): string =>
 	text
 		.replace(/[\u200B\u2060\uFEFF]/g, "")
 		.replace(/\r\n?/g, "\n")
-		.replace(/[^\S\n]+/g, " ")
+		.replace(multiline ? /[^\S\n]+/g : /\s+/g, " ")
 		.trim()
 		.normalize();
 
-const oneLine = (text: string) => tidyText(text.replace(/[\r\n]/g, " "));
-
 /** The same for two spellings of a name that differ only in case or spacing. */
-export const nameKey = (name: string): string => oneLine(name).toLowerCase();
+export const nameKey = (name: string): string => tidyText(name).toLowerCase();
 
 const workbookDate = /^(\d{4}-\d\d-\d\d)T00:00:00\.000Z$/;
 
@@ -26,7 +24,7 @@ const asText = (cell: Cell) =>
 	typeof cell === "string" ? cell.replace(workbookDate, "$1") : String(+cell.toPrecision(15));
 
 const text = <Value>(schema: z.ZodType<Value>, { multiline = false } = {}): CellReader<Value> => ({
-	read: (cell) => checked(schema, (multiline ? tidyText : oneLine)(asText(cell))),
+	read: (cell) => checked(schema, tidyText(asText(cell), multiline)),
 });
 
 /** Text that a spreadsheet program may have taken for a number or a date, and so spoiled. */
@@ -39,7 +37,7 @@ const code = <Value>(schema: z.ZodType<Value>): CellReader<Value> => ({
 		if (workbookDate.test(String(cell))) {
 			return new Problem(`The spreadsheet program has turned it into a date. ${retype}`);
 		}
-		return checked(schema, oneLine(asText(cell)).replace(/^'(?=\d+$)/, ""));
+		return checked(schema, tidyText(asText(cell)).replace(/^'(?=\d+$)/, ""));
 	},
 });
 
