@@ -22,7 +22,7 @@ import { Sheet, type SheetProps } from "../sheets/sheet.component";
 
 interface ExportProps<R extends ExportRoute> {
 	route: R;
-	query?: AddressOf<R>["query"];
+	query?: AddressOf<R>["query"] & object;
 	/** The file's name, before its date and extension. */
 	name: string;
 }
@@ -49,7 +49,7 @@ export function ExportChoices<R extends ExportRoute>({
 		setFetching(format);
 		setFailure(undefined);
 		try {
-			const input = { query: { ...(query as object), format } } as unknown as InputOf<R>;
+			const input = { query: { ...query, format } } as unknown as InputOf<R>;
 			await documents.share({
 				name: `${name}-${localDay(new Date())}.${format}`,
 				type: sheetTypes[format],

@@ -23,7 +23,7 @@ interface ImportFlowProps<R extends ImportRoute> {
 	/** What the file should hold. */
 	intro: string;
 	/** The route's own options. Their controls are the children, shown above the preview. */
-	query?: AddressOf<R>["query"];
+	query?: AddressOf<R>["query"] & object;
 }
 
 /** A whole screen: pick a file, check its columns, preview each row, then apply all or nothing. */
@@ -48,7 +48,7 @@ function PickedFile<R extends ImportRoute>(
 	const { route, title, query, file, onPickAnother, children } = props;
 	const { t } = useTranslation(["spreadsheets", "common"]);
 	const navigation = useNavigation();
-	const fileImport = useFileImport(route as ImportRoute as AnyImportRoute, file, query as object);
+	const fileImport = useFileImport(route as ImportRoute as AnyImportRoute, file, query);
 	const { preview, finished } = fileImport;
 
 	if (preview.result && !finished) {

@@ -88,6 +88,7 @@ export function ReportFilters({ filter, thisMonth, ownDepartments, onChange }: R
 				<RecordSheet
 					title={departmentLabel}
 					source={{ route: routes.listDepartments, describe: ({ name }) => ({ title: name }) }}
+					chosenIds={[]}
 					onPick={(department) => change({ department })}
 					onClose={close}
 				/>
