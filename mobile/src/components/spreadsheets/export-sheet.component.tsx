@@ -1,13 +1,8 @@
-import {
-	type AddressOf,
-	type ExportRoute,
-	type InputOf,
-	type SheetFormat,
-	sheetTypes,
-} from "@purser/contract";
+import { type ExportRoute, type InputOf, type SheetFormat, sheetTypes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
+import type { z } from "zod";
 
 import { useColors } from "../../app/app-theme";
 import { localDay } from "../../locales/format";
@@ -22,7 +17,7 @@ import { Sheet, type SheetProps } from "../sheets/sheet.component";
 
 interface ExportProps<R extends ExportRoute> {
 	route: R;
-	query?: AddressOf<R>["query"] & object;
+	query?: z.input<R["query"]> & object;
 	/** The file's name, before its date and extension. */
 	name: string;
 }

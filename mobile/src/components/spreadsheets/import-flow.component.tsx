@@ -1,7 +1,8 @@
-import type { AddressOf, ImportRoute } from "@purser/contract";
+import type { ImportRoute } from "@purser/contract";
 import { useNavigation } from "@react-navigation/native";
 import { type PropsWithChildren, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { z } from "zod";
 
 import { joinParts } from "../../locales/format";
 import { failureOf, isPassing } from "../../services/api/failure";
@@ -23,7 +24,7 @@ interface ImportFlowProps<R extends ImportRoute> {
 	/** What the file should hold. */
 	intro: string;
 	/** The route's own options. Their controls are the children, shown above the preview. */
-	query?: AddressOf<R>["query"] & object;
+	query?: z.input<R["query"]> & object;
 }
 
 /** A whole screen: pick a file, check its columns, preview each row, then apply all or nothing. */

@@ -76,9 +76,7 @@ export async function matchRows(items: readonly Listed[], rows: readonly ItemRow
 			};
 		}
 		const [item, another] = byName.get(name) ?? [];
-		return item && another
-			? { problem: `Both ${item.code} and ${another.code} have this name. Add the item's code.` }
-			: { item };
+		return another ? { problem: "Several items have this name. Add the item's code." } : { item };
 	}
 
 	const earlierWithCode = repeats();

@@ -2,7 +2,6 @@ import type { SupplyUseGrouping } from "@purser/contract";
 
 declare module "../../platform/database" {
 	interface Tables {
-		untotalledSupplyUse: { orgId: string };
 		supplyUse: {
 			scopeId: string;
 			groupedBy: SupplyUseGrouping;

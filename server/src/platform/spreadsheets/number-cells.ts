@@ -8,16 +8,17 @@ import { meansCurrency, readDigits, splitNumber } from "./numbers";
 const maxAmount = 999_999_999_999;
 const notANumber = new Problem("Enter a number, with nothing else in the cell.");
 
-function readDecimal(text: string, spelling: Spelling, isWhole: boolean): Big | Problem {
+function readDecimal(text: string, spelling: Spelling, decimals: number): Big | Problem {
 	const parts = splitNumber(text);
 	if (!parts) return notANumber;
 	const withPoint = readDigits(parts.digits, "point");
 	const withComma = readDigits(parts.digits, "comma");
 	let decimal = withPoint ?? withComma;
 	if (withPoint && withComma && withPoint !== withComma) {
-		// Where commas part the cells, “1,250” for a whole number can only be meant as thousands.
-		const plainlyThousands = isWhole && text.includes(",") && spelling.delimiter === ",";
-		const mark = spelling.decimalMark ?? (plainlyThousands ? "point" : undefined);
+		// Where commas part the cells, the point is taken on trust if the value then has just the
+		// decimals that it should: 1,250 pieces, or 1.250 dinars.
+		const fitsPoint = spelling.delimiter === "," && decimals === (text.includes(",") ? 0 : 3);
+		const mark = spelling.decimalMark ?? (fitsPoint ? "point" : undefined);
 		if (!mark) {
 			const [one, other] = [withPoint, withComma].map((reading) => new Big(reading).toFixed());
 			return new Problem(
@@ -30,8 +31,8 @@ function readDecimal(text: string, spelling: Spelling, isWhole: boolean): Big | 
 	return decimal ? new Big(decimal).times(parts.negative ? -1 : 1) : notANumber;
 }
 
-function readNumber(cell: Cell, spelling: Spelling, isWhole: boolean): Big | Problem {
-	if (typeof cell === "string") return readDecimal(cell, spelling, isWhole);
+function readNumber(cell: Cell, spelling: Spelling, decimals: number): Big | Problem {
+	if (typeof cell === "string") return readDecimal(cell, spelling, decimals);
 	// A workbook shows 15 digits. Beyond them is the noise of its formulas.
 	return Number.isFinite(cell) ? new Big(cell).prec(15) : notANumber;
 }
@@ -42,7 +43,7 @@ export const whole = (schema: z.ZodType<number>): CellReader<number> => ({
 	reveals: "decimalMark",
 	read(cell, spelling) {
 		if (/^\d{1,15}$/.test(String(cell))) return checked(schema, Number(cell));
-		const value = labelOf(cell) ? notANumber : readNumber(cell, spelling, true);
+		const value = labelOf(cell) ? notANumber : readNumber(cell, spelling, 0);
 		return value instanceof Problem ? value : checked(schema, value.toNumber());
 	},
 });
@@ -57,7 +58,7 @@ export const money = (): CellReader<string> => ({
 		if (label && !meansCurrency(label, currency)) {
 			return new Problem(`Enter an amount in ${currency}, with nothing else in the cell.`);
 		}
-		const amount = readNumber(cell, spelling, decimals === 0);
+		const amount = readNumber(cell, spelling, decimals);
 		if (amount instanceof Problem) return amount;
 		if (amount.lt(0)) return new Problem("Enter 0 or more.");
 		if (amount.gt(maxAmount)) return new Problem(`Enter ${maxAmount} or less.`);
