@@ -2,7 +2,7 @@ import "tsx/cjs";
 
 import type { ExpoConfig } from "expo/config";
 
-import production from "../mobile/app.config";
+import { config as production } from "../mobile/app.config";
 
 /** The production config, with its assets found from here, and with the browser added. */
 const config: ExpoConfig = {

@@ -2,8 +2,14 @@ import type { ExpoConfig } from "expo/config";
 
 const navy = "#1C2C7B";
 const appId = String(process.env.APP_ID ?? "app.purser.mobile");
+const androidMapKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined;
 
-const config: ExpoConfig = {
+const cameraPermission =
+	"Purser uses the camera to scan passes and labels, and to photograph receipts, items and repairs.";
+const tripPermission =
+	"Purser records your route from Start to End of a business trip, also while the phone is locked, to work out your mileage.";
+
+export const config: ExpoConfig = {
 	name: "Purser",
 	slug: "purser",
 	scheme: "purser",
@@ -18,8 +24,18 @@ const config: ExpoConfig = {
 	},
 	android: {
 		package: appId,
-		// Cached lists belong to one person on one phone.
+		// Cached lists and unsent trips belong to one person on one phone.
 		allowBackup: false,
+		permissions: [
+			// expo-task-manager crashes on the first fix without it, and doesn't declare it.
+			"android.permission.RECEIVE_BOOT_COMPLETED",
+			// For the notice that shows while a trip is recorded.
+			"android.permission.POST_NOTIFICATIONS",
+		],
+		blockedPermissions: [
+			"android.permission.SYSTEM_ALERT_WINDOW",
+			"android.permission.READ_EXTERNAL_STORAGE",
+		],
 		adaptiveIcon: {
 			foregroundImage: "./src/assets/mark.png",
 			monochromeImage: "./src/assets/mark.png",
@@ -32,7 +48,43 @@ const config: ExpoConfig = {
 			{ image: "./src/assets/mark.png", imageWidth: 200, backgroundColor: navy },
 		],
 		["expo-secure-store", { faceIDPermission: false }],
+		[
+			"expo-location",
+			{
+				locationWhenInUsePermission:
+					"Purser uses your location during a business trip or a bus run that you start, and when you tap Use my position.",
+				locationAlwaysAndWhenInUsePermission: tripPermission,
+				locationAlwaysPermission: tripPermission,
+				motionUsagePermission: false,
+				isIosBackgroundLocationEnabled: true,
+				isAndroidBackgroundLocationEnabled: true,
+				isAndroidForegroundServiceEnabled: true,
+			},
+		],
+		["expo-camera", { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+		[
+			"expo-image-picker",
+			{
+				cameraPermission,
+				photosPermission:
+					"Purser attaches the photos that you choose to expenses, items and repairs.",
+				microphonePermission: false,
+			},
+		],
+		["react-native-maps", { androidGoogleMapsApiKey: androidMapKey }],
+		"./plugins/with-storage-size.js",
 	],
+	// Android's map crashes without a key, so such a build draws the plain map.
+	extra: { hasAndroidMapKey: !!androidMapKey },
 };
 
-export default config;
+/** Every production build and export passes through here, and the dev app's doesn't. */
+export default function productionConfig(): ExpoConfig {
+	const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+	if (apiUrl && URL.parse(apiUrl)?.protocol !== "https:") {
+		throw new Error(
+			"EXPO_PUBLIC_API_URL must be an https:// address, as sign-ins and trips are sent to it.",
+		);
+	}
+	return config;
+}

@@ -17,6 +17,7 @@ function rootComponent() {
 	if (window === window.parent && window.innerWidth >= roomForPreview) {
 		return (require("./preview/preview.component") as typeof Preview).Preview;
 	}
+	if (window !== window.parent) require("./browser/airplane-mode");
 	return createApp((require("./browser/browser-services") as typeof Browser).browserServices);
 }
 

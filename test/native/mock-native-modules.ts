@@ -11,6 +11,12 @@ jest.mock(
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// It ships no mock, and throws at import without its native half.
+jest.mock("react-native-maps", () => {
+	const { View } = require("react-native");
+	return { __esModule: true, default: View, Marker: View, Polyline: View };
+});
+
 // Jest lays nothing out, and a list without a size draws no rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 	...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),

@@ -1,5 +1,4 @@
-import { z } from "zod";
-
-export const tripRoutes = {};
-
-export const tripsHome = z.object({});
+export * from "./mileage";
+export { maxOutlinePoints, type Trace, traceOf } from "./outline";
+export * from "./routes";
+export * from "./trip";

@@ -2,6 +2,7 @@ import "./preview.css";
 
 import { MailboxPanel } from "./mailbox-panel.component";
 import { PeoplePanel } from "./people-panel.component";
+import { PhonePanel } from "./phone-panel.component";
 
 export function Preview() {
 	return (
@@ -14,6 +15,7 @@ export function Preview() {
 					to copy it.
 				</p>
 				<MailboxPanel />
+				<PhonePanel />
 				<PeoplePanel />
 			</aside>
 		</div>

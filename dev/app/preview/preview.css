@@ -77,3 +77,20 @@
 .preview .copyable[data-copied="true"]::after {
 	content: " ✓";
 }
+.preview .controls {
+	display: grid;
+	grid-template-columns: repeat(3, 1fr);
+	gap: 8px 12px;
+	padding: 10px 14px 14px;
+	border-radius: 10px;
+	background: white;
+}
+.preview select {
+	width: 100%;
+	padding: 4px;
+	border: 1px solid #8490ab;
+	border-radius: 8px;
+	background: white;
+	color: inherit;
+	font: inherit;
+}

@@ -2,9 +2,11 @@ import { createContext, use } from "react";
 
 import type { ApiClient } from "./api/api-client.service";
 import type { DeviceServices } from "./device-services";
+import type { TripTracking } from "./trips/trip-tracking.service";
 
 export interface Services extends DeviceServices {
 	client: ApiClient;
+	tracking: TripTracking;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
