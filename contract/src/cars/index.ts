@@ -1,5 +1,5 @@
-import { z } from "zod";
-
-export const carRoutes = {};
-
-export const carsHome = z.object({});
+export { type CarRequestInput, hoursBackAfterLastLeg, maxCarLegs } from "./car-request";
+export { canShareRide, type CarLeg, legsAsDriven, mergeLegs } from "./itinerary";
+export type { DispatchObstacle, DispatchOptions, Ride } from "./rides";
+export * from "./routes";
+export { maxVehicleSeats, type Vehicle } from "./vehicles";

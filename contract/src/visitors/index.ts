@@ -1,5 +1,3 @@
-import { z } from "zod";
-
-export const visitorRoutes = {};
-
-export const visitorsHome = z.object({});
+export { type BookableRoom, type RoomUse, roomUses } from "./rooms";
+export * from "./routes";
+export { maxVisitDays, type VisitInput, type VisitSummary } from "./visit-request";

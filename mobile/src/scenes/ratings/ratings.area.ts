@@ -19,6 +19,7 @@ export const ratingsArea: Area = {
 	},
 	adminLinks: [
 		{
+			roles: ["admin"],
 			icon: "star-outline",
 			label: () => t("ratings:title"),
 			hint: () => t("ratings:adminHint"),

@@ -1,0 +1,25 @@
+import type { CarLeg } from "@purser/contract";
+import { isSameDay } from "date-fns/isSameDay";
+import { useTranslation } from "react-i18next";
+
+import { type Stop, Trail } from "../../components";
+import { formatTime } from "../../locales/format";
+import { formatWhen } from "../../locales/format-schedule";
+
+/** The legs as one line of stops. A time names its day only when that isn't the first day. */
+export function Itinerary({ legs }: { legs: readonly CarLeg[] }) {
+	const { t } = useTranslation("cars");
+	const stops = legs
+		.flatMap(({ from, to, at }, index) => {
+			const time = isSameDay(at, legs[0]?.at ?? at) ? formatTime(at) : formatWhen(at);
+			const departure = { title: from.label, time };
+			const goesOnFromThere = legs[index + 1]?.from.label === to.label;
+			return goesOnFromThere ? [departure] : [departure, { title: to.label }];
+		})
+		.map((stop, index, all): Stop => ({
+			...stop,
+			icon: "map-marker",
+			color: index === 0 ? "done" : index === all.length - 1 ? "refused" : "primary",
+		}));
+	return <Trail label={t("route")} stops={stops} />;
+}
