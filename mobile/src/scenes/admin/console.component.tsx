@@ -21,7 +21,9 @@ const groupOfModule: Record<ModuleName, Group> = {
 	canteen: "site",
 };
 
-const groupOf = ({ module }: Link): Group => (module ? groupOfModule[module] : "organisation");
+/** What serves several modules, or none, belongs to the organisation as a whole. */
+const groupOf = ({ module }: Link): Group =>
+	typeof module === "string" ? groupOfModule[module] : "organisation";
 
 const leadingLinks: Partial<Record<Group, readonly Link[]>> = ownLinks;
 

@@ -1,0 +1,36 @@
+import type { Menu } from "@purser/contract";
+import { useTranslation } from "react-i18next";
+
+import { Chip, Row, RowCard } from "../../components";
+import { formatMoney, joinParts } from "../../locales/format";
+import { useMembership } from "../../store/session";
+import { MealRow } from "./meal-row.component";
+import { ReserveToggle } from "./reserve-toggle.component";
+
+/** A meal as a diner sees it. */
+export function MenuCard({ menu }: { menu: Menu }) {
+	const { t } = useTranslation("canteen");
+	const { currency } = useMembership().org;
+	return (
+		<RowCard>
+			<MealRow menu={menu} trailing={!menu.open && <Chip label={t("closed")} />} />
+			{menu.dishes.map((dish) => (
+				<Row
+					key={dish.id}
+					title={dish.name}
+					subtitle={joinParts(
+						Number(dish.price) > 0 ? formatMoney(dish.price, currency) : t("free"),
+						dish.note,
+					)}
+					trailing={
+						menu.open ? (
+							<ReserveToggle dish={dish} />
+						) : (
+							dish.reserved && <Chip tone="done" label={t("reserved")} />
+						)
+					}
+				/>
+			))}
+		</RowCard>
+	);
+}
