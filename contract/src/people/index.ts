@@ -9,7 +9,7 @@ export type { FieldChange, LoggedChange } from "./change-log";
 export type { Department } from "./departments";
 export { defaultInviteDays, type Invite } from "./invites";
 export type { Me } from "./joining";
-export type { Member } from "./members";
+export { maxCardIdLength, type Member, memberEmail, personName, roleList } from "./members";
 export { type Org, type OrgInput, orgInput, peopleHome } from "./org";
 
 export const peopleRoutes = {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { clearable, id, optionalText, pageOf, roles, route, searchQuery, text } from "../core";
+import { exporting, importing } from "../spreadsheets";
 
 /** In a fixed order, without repeats, and always with `employee`. */
 export const roleList = z
@@ -9,6 +10,9 @@ export const roleList = z
 	.overwrite((chosen) => roles.filter((role) => role === "employee" || chosen.includes(role)));
 
 export const personName = text(100, "Enter a name.");
+
+export const memberEmail = z.email().max(254).toLowerCase();
+export const maxCardIdLength = 60;
 
 export const member = z.object({
 	id: z.string(),
@@ -29,11 +33,11 @@ export type Member = z.infer<typeof member>;
 
 const memberInput = z.object({
 	name: personName,
-	email: clearable(z.email().max(254).toLowerCase()),
+	email: clearable(memberEmail),
 	phone: optionalText(30),
 	roles: roleList.optional(),
 	departmentId: id.nullish(),
-	cardId: optionalText(60),
+	cardId: optionalText(maxCardIdLength),
 });
 
 export const memberRoutes = {
@@ -66,6 +70,18 @@ export const memberRoutes = {
 			.meta({ examples: [{ name: "Mei Lin", email: "mei.lin@example.org" }] }),
 		response: member,
 		creates: true,
+	}),
+	importMembers: route({
+		...importing,
+		path: "/members/import",
+		summary: "Add and update members from a spreadsheet, creating unknown departments",
+		access: ["admin"],
+	}),
+	exportMembers: route({
+		...exporting,
+		path: "/members/export",
+		summary: "The member list as a spreadsheet",
+		access: ["admin"],
 	}),
 	getMember: route({
 		method: "GET",

@@ -2,15 +2,15 @@ import type { Menu } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { Chip, Row, RowCard } from "../../components";
-import { formatMoney, joinParts } from "../../locales/format";
-import { useMembership } from "../../store/session";
+import { useMoney } from "../../components/payment";
+import { joinParts } from "../../locales/format";
 import { MealRow } from "./meal-row.component";
 import { ReserveToggle } from "./reserve-toggle.component";
 
 /** A meal as a diner sees it. */
 export function MenuCard({ menu }: { menu: Menu }) {
 	const { t } = useTranslation("canteen");
-	const { currency } = useMembership().org;
+	const money = useMoney();
 	return (
 		<RowCard>
 			<MealRow menu={menu} trailing={!menu.open && <Chip label={t("closed")} />} />
@@ -18,10 +18,7 @@ export function MenuCard({ menu }: { menu: Menu }) {
 				<Row
 					key={dish.id}
 					title={dish.name}
-					subtitle={joinParts(
-						Number(dish.price) > 0 ? formatMoney(dish.price, currency) : t("free"),
-						dish.note,
-					)}
+					subtitle={joinParts(Number(dish.price) > 0 ? money(dish.price) : t("free"), dish.note)}
 					trailing={
 						menu.open ? (
 							<ReserveToggle dish={dish} />

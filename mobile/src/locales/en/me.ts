@@ -7,7 +7,19 @@ export const me = {
 	noDepartment: "No department",
 	email: "Email",
 	phone: "Phone",
+	cardId: "Card id",
 	signOut: "Sign out",
 	signOutTitle: "Sign out of Purser?",
 	signOutText: "Your drafts and saved lists will be removed from this phone.",
+	deletion: {
+		open: "Delete account",
+		title: "Delete your account?",
+		text: "You leave your organisation and are signed out on every phone. This can't be undone.",
+		goes: "Removed",
+		goesHint: "Your sign-in, contact details and the routes of your trips.",
+		stays: "Kept without your name",
+		staysHint:
+			"Requests, vouchers and payments. If you still owe money, your name stays until it is settled.",
+		done: "Your account has been deleted",
+	},
 };

@@ -1,9 +1,10 @@
-import type { ModuleName } from "@purser/contract";
+import { actsAs, type ModuleName } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { type Link, useAreas } from "../../app/area";
-import { ScrollScreen } from "../../components";
+import { EmptyState, Screen, ScrollScreen } from "../../components";
 import { LinkSection } from "../../components/records";
+import { useMembership } from "../../store/session";
 import { ownLinks } from "./own-links";
 
 const groups = ["people", "organisation", "supplies", "travel", "site"] as const;
@@ -30,6 +31,14 @@ const leadingLinks: Partial<Record<Group, readonly Link[]>> = ownLinks;
 export function ConsoleScene() {
 	const { t } = useTranslation("admin");
 	const links = useAreas().flatMap((area) => area.adminLinks ?? []);
+	// A deep link leads here too, and so does going back after giving up the role.
+	if (!actsAs(useMembership().member, "admin")) {
+		return (
+			<Screen title={t("title")}>
+				<EmptyState icon="lock-outline" title={t("forAdmins")} text={t("forAdminsHint")} />
+			</Screen>
+		);
+	}
 	return (
 		<ScrollScreen title={t("title")}>
 			{groups.map((group) => (

@@ -1,7 +1,15 @@
 import { type Department, routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { Card, colleagues, Loaded, RecordField, TextField, useRecordForm } from "../../components";
+import {
+	Card,
+	colleagues,
+	Loaded,
+	Notice,
+	RecordField,
+	TextField,
+	useRecordForm,
+} from "../../components";
 import { RecordFormScreen, useLeaveWith } from "../../components/records";
 import type { SceneProps } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
@@ -46,6 +54,13 @@ function DepartmentForm({ department }: { department?: Department }) {
 					noneLabel={t("departments.noApprover")}
 				/>
 			</Card>
+			{!!department?.approverName && !department.approverCanAct && (
+				<Notice
+					tone="waiting"
+					title={t("departments.approverAway")}
+					text={t("departments.approverAwayHint", { name: department.approverName })}
+				/>
+			)}
 		</RecordFormScreen>
 	);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Row } from "../../components";
 import { RecordListScreen } from "../../components/records";
+import { joinParts } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
 
 export function DepartmentsScene({ navigation }: SceneProps<"Departments">) {
@@ -14,11 +15,14 @@ export function DepartmentsScene({ navigation }: SceneProps<"Departments">) {
 			searchLabel={t("search")}
 			create={{ label: t("create"), onPress: () => navigation.navigate("NewDepartment") }}
 			empty={{ icon: "sitemap-outline", title: t("empty"), text: t("emptyHint") }}
-			renderItem={({ id, name, approverName }) => (
+			renderItem={({ id, name, approverName, approverCanAct, memberCount }) => (
 				<Row
 					icon="sitemap-outline"
 					title={name}
-					subtitle={approverName ? t("approvedBy", { name: approverName }) : t("approvedByAdmins")}
+					subtitle={joinParts(
+						t("members", { count: memberCount }),
+						approverCanAct ? t("approvedBy", { name: approverName }) : t("approvedByAdmins"),
+					)}
 					onPress={() => navigation.navigate("EditDepartment", { id })}
 				/>
 			)}

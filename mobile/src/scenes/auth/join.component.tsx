@@ -1,18 +1,21 @@
 import { routes } from "@purser/contract";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Pending, Screen, TextField, useRouteForm } from "../../components";
 import { WelcomeForm } from "../../layouts/auth/welcome-form.component";
+import { DeleteAccountSheet } from "../../layouts/me/delete-account-sheet.component";
 import { useServices } from "../../services/services-context";
 import { loadMe } from "../../store/session";
 import { meLoaded } from "../../store/session.slice";
 import { useAppDispatch, useAppSelector } from "../../store/store";
 
 export function JoinScene() {
-	const { t } = useTranslation("auth");
+	const { t } = useTranslation(["auth", "me"]);
 	const { client } = useServices();
 	const dispatch = useAppDispatch();
 	const { me, failure } = useAppSelector((state) => state.session);
+	const [deleting, setDeleting] = useState(false);
 	const form = useRouteForm(routes.joinOrg, {
 		defaults: { code: "", name: "" },
 		onDone: (joined) => dispatch(meLoaded(joined)),
@@ -51,6 +54,8 @@ export function JoinScene() {
 				onSubmitEditing={form.submit}
 			/>
 			{signOut}
+			<Button look="ghost" danger label={t("me:deletion.open")} onPress={() => setDeleting(true)} />
+			{deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
 		</WelcomeForm>
 	);
 }

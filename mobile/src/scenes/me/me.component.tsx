@@ -2,63 +2,42 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAreas } from "../../app/area";
-import {
-	Avatar,
-	Button,
-	Card,
-	Chip,
-	Inline,
-	Row,
-	RowCard,
-	ScrollScreen,
-	Section,
-	Text,
-} from "../../components";
+import { Button, ScrollScreen, Section } from "../../components";
 import { LinkSection } from "../../components/records";
+import { DeleteAccountSheet } from "../../layouts/me/delete-account-sheet.component";
+import { ProfileCard, ProfileDetails } from "../../layouts/me/profile.component";
 import { SignOutSheet } from "../../layouts/me/sign-out-sheet.component";
 import { useMembership } from "../../store/session";
 
 export function MeScene() {
-	const { t } = useTranslation(["me", "common"]);
+	const { t } = useTranslation("me");
 	const links = useAreas().flatMap((area) => area.meLinks ?? []);
 	const { member, org } = useMembership();
-	const [signingOut, setSigningOut] = useState(false);
+	const [sheet, setSheet] = useState<"signOut" | "delete">();
+	const closeSheet = () => setSheet(undefined);
 
 	return (
 		<ScrollScreen title={t("title")}>
-			<Card>
-				<Inline centred>
-					<Avatar name={member.name} large />
-				</Inline>
-				<Text variant="heading" centred>
-					{member.name}
-				</Text>
-				<Inline centred>
-					{member.roles.map((role) => (
-						<Chip key={role} tone="info" label={t(`common:roles.${role}`)} />
-					))}
-				</Inline>
-			</Card>
+			<ProfileCard member={member} caption={org.name} />
 			<LinkSection title={t("links")} links={links} />
 			<Section title={t("profile")}>
-				<RowCard>
-					<Row icon="domain" title={org.name} subtitle={t("organisation")} />
-					<Row
-						icon="account-group-outline"
-						title={member.departmentName ?? t("noDepartment")}
-						subtitle={t("department")}
-					/>
-					{member.email && <Row icon="email-outline" title={member.email} subtitle={t("email")} />}
-					{member.phone && <Row icon="phone-outline" title={member.phone} subtitle={t("phone")} />}
-				</RowCard>
+				<ProfileDetails member={member} />
 			</Section>
 			<Button
 				look="outline"
 				icon="logout"
 				label={t("signOut")}
-				onPress={() => setSigningOut(true)}
+				onPress={() => setSheet("signOut")}
 			/>
-			{signingOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
+			<Button
+				look="ghost"
+				danger
+				needsServer
+				label={t("deletion.open")}
+				onPress={() => setSheet("delete")}
+			/>
+			{sheet === "signOut" && <SignOutSheet onClose={closeSheet} />}
+			{sheet === "delete" && <DeleteAccountSheet onClose={closeSheet} />}
 		</ScrollScreen>
 	);
 }

@@ -10,6 +10,8 @@ import { departmentHandlers } from "./departments";
 import { inviteHandlers } from "./invites";
 import { alreadyJoined, joiningHandlers } from "./joining";
 import { addMember, changeMember } from "./member-changes";
+import { memberImportHandler } from "./member-import";
+import { memberExportHandler } from "./member-sheet";
 import { listMembers, readMember } from "./members";
 import { setUpProgress } from "./set-up";
 import { settingsHandlers } from "./settings";
@@ -25,6 +27,8 @@ export const peopleModule: ServerModule = {
 		...inviteHandlers,
 		...departmentHandlers,
 		changeLogHandler,
+		memberImportHandler,
+		memberExportHandler,
 		handle(routes.listMembers, (call) => listMembers(call, call.query)),
 		handle(routes.createMember, (call) => addMember(call, call.body)),
 		handle(routes.getMember, ({ db, params }) => readMember(db, params.id)),

@@ -12,13 +12,10 @@ import { holdersOf } from "./role-holders";
 type MemberChanges = BodyOf<Routes["updateMember"]>;
 
 const personalFields = ["name", "email", "phone", "cardId"] as const;
-export type MemberDetails = Pick<
-	Member,
-	(typeof personalFields)[number] | "roles" | "departmentName"
->;
+type MemberDetails = Pick<Member, (typeof personalFields)[number] | "roles" | "departmentName">;
 
 export const phoneAdvice = "Enter the number with its country code, like +44.";
-export const lastAdminAdvice = "This is the last admin. Make someone else an admin first.";
+const lastAdminAdvice = "This is the last admin. Make someone else an admin first.";
 
 export const memberDifferences = (before: MemberDetails, after: MemberDetails): FieldChange[] => [
 	...listChange("roles", before.roles, after.roles),

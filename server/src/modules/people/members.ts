@@ -3,7 +3,7 @@ import { sql } from "kysely";
 
 import { found, matchesSearch, type MemberContext, type OrgDb, paginate } from "../../platform";
 
-export const selectMembers = (db: OrgDb) =>
+const selectMembers = (db: OrgDb) =>
 	db
 		.selectFrom("members as m")
 		.leftJoin("departments as d", "d.id", "m.departmentId")
@@ -56,3 +56,7 @@ export async function listMembers(
 	}));
 	return { ...page, items };
 }
+
+/** Everyone but those who deleted their account, by name. */
+export const allMembers = (db: OrgDb): Promise<Member[]> =>
+	selectMembers(db).where("m.erasure", "is", null).orderBy("m.search").orderBy("m.id").execute();

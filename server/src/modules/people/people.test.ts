@@ -39,6 +39,37 @@ describe("invites", () => {
 		expect((await tryJoin(await signIn(server), late)).body.fields.code).toMatch(/expired/);
 	});
 
+	test("its uses are shown, and once revoked it admits nobody else", async () => {
+		const { admin } = await server.foundOrg();
+		const shared = await admin.createInvite({ body: { shared: true, validDays: 30 } });
+		const [early, late] = [await signIn(server), await signIn(server)];
+		await admin.createMember({ body: { name: "Early", email: early.address } });
+		await admin.createMember({ body: { name: "Late", email: late.address } });
+		server.clock.advance({ days: 29 });
+		await tryJoin(early, shared);
+		expect((await admin.listInvites({ query: { view: "open" } })).items).toMatchObject([
+			{ code: shared.code, uses: 1, createdByName: "Alex Morgan" },
+		]);
+
+		await admin.revokeInvite({ params: shared });
+		expect((await tryJoin(late, shared)).status).toBe(422);
+		expect((await admin.listMembers({ query: { inviteId: shared.id } })).items).toMatchObject([
+			{ name: "Early", active: true },
+		]);
+		expect((await admin.listInvites({ query: { view: "past" } })).items).toMatchObject([
+			{ status: "revoked" },
+			{ status: "used", usedByName: "Alex Morgan" },
+		]);
+	});
+
+	test("a dismissed admin can't come back with an invite that they made beforehand", async () => {
+		const { admin, hire } = await server.foundOrg();
+		const dismissed = await hire({ name: "Second", roles: ["admin"] });
+		const kept = await dismissed.createInvite({ body: { roles: ["admin"] } });
+		await admin.deactivateMember({ params: dismissed });
+		expect((await tryJoin(await signIn(server), kept)).status).toBe(422);
+	});
+
 	test("guessing is limited per account", async () => {
 		const visitor = await signIn(server);
 		const guesses = Array.from({ length: 12 }, () => tryJoin(visitor, { code: "AAAA-BBBB-CCCC" }));
@@ -89,6 +120,62 @@ describe("members", () => {
 		expect((await tryJoin(mei, await admin.createInvite())).status).toBe(403);
 		await admin.updateMember({ params: mei, body: { active: true } });
 		expect((await mei.attempt.listSupplyItems()).status).toBe(200);
+	});
+
+	test("an employee's picker gives names and departments only, and can't be searched by contact", async () => {
+		const { admin, assembly, mei, daniel, tomas } = await staffedOrg(server);
+		await admin.updateMember({
+			params: daniel,
+			body: { phone: "+44 7700 900123", cardId: "CARD-77" },
+		});
+		await admin.deactivateMember({ params: tomas });
+		const found = async (person, query) => (await person.listMembers({ query })).items;
+
+		expect(await found(mei, { q: "okafor" })).toEqual([
+			{
+				id: daniel.id,
+				name: "Daniel Okafor",
+				departmentId: assembly.id,
+				departmentName: "Assembly",
+			},
+		]);
+		expect(await found(mei, { q: "tomas", status: "deactivated" })).toEqual([]);
+		for (const q of [daniel.address, "900123", "card-77"]) {
+			expect(await found(mei, { q })).toEqual([]);
+			expect(await found(admin, { q })).toMatchObject([{ id: daniel.id }]);
+		}
+	});
+
+	test("an admin who puts their own address on a member can't sign in as that member", async () => {
+		const { admin, mei } = await staffedOrg(server);
+		const [byMail, bySms] = [await signIn(server), await signIn(server, "+447700900555")];
+		await admin.updateMember({
+			params: mei,
+			body: { email: byMail.address, phone: bySms.address },
+		});
+
+		for (const active of [true, false, true]) {
+			await admin.updateMember({ params: mei, body: { active } });
+			for (const impostor of [byMail, bySms]) {
+				for (const shared of [true, false]) {
+					const { status } = await tryJoin(
+						impostor,
+						await admin.createInvite({ body: { shared } }),
+					);
+					expect(status).toBe(active ? 409 : 403);
+				}
+				expect((await impostor.getMe()).member).toBeNull();
+			}
+		}
+		expect((await (await signIn(server, mei.address)).getMe()).member.id).toBe(mei.id);
+	});
+
+	test("a member keeps at least one way to be reached", async () => {
+		const { admin, mei } = await staffedOrg(server);
+		expect((await admin.attempt.updateMember({ params: mei, body: { email: "" } })).status).toBe(
+			422,
+		);
+		expect((await admin.getMember({ params: mei })).email).toBe(mei.address);
 	});
 
 	test("one admin always remains, even when two remove each other at once", async () => {
