@@ -9,6 +9,8 @@ export default defineConfig({
 				test: {
 					name: "rules",
 					include: ["{contract,server,mobile}/src/**/*.test.ts"],
+					// Importing the server takes longer than most files' tests, so workers reuse modules.
+					isolate: false,
 					testTimeout: 60_000,
 					hookTimeout: 60_000,
 					setupFiles: "test/support/seed-property-tests.ts",

@@ -29,7 +29,7 @@ async function tell({ server: { clock }, people }: Sample, story: RepairStory) {
 	if (!settled) return;
 	clock.advance({ minutes: 50 });
 	await (payer === "requester" ? requester : approver).acceptQuote({ params });
-	if (payer === "requester") await requester.payRepair({ params });
+	if (payer === "requester") await requester.payRepair({ params, body: {} });
 
 	if (!rating) return;
 	clock.advance({ hours: 22 });

@@ -36,13 +36,7 @@ export { Sheet } from "./sheets/sheet.component";
 export { type Stop, Trail } from "./basics/trail.component";
 export { failureText } from "./feedback/failure-text";
 export { MonthStepper } from "./forms/calendar.component";
-export {
-	DayField,
-	DayPicker,
-	MomentField,
-	MonthField,
-	TimeField,
-} from "./forms/date-fields.component";
+export { DayField, MomentField, MonthField, TimeField } from "./forms/date-fields.component";
 export { colleagues, RecordField } from "./forms/record-field.component";
 export { SwitchField, SwitchRow } from "./forms/switch-row.component";
 export { toggled } from "./forms/toggled";

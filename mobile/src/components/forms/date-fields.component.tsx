@@ -35,7 +35,7 @@ function usePicked<Values extends FieldValues>(field: FieldProps<Values>): Picke
 	};
 }
 
-export function DayPicker({ value, onChange, min, max, ...frame }: PickedProps & DayBounds) {
+function DayPicker({ value, onChange, min, max, ...frame }: PickedProps & DayBounds) {
 	return (
 		<Picker {...frame} shown={value && `${formatWeekday(value)} ${formatDay(value)}`}>
 			{(close) => (

@@ -1,3 +1,2 @@
 export { ExportChoices, ExportSheet } from "./export-sheet.component";
 export { ImportFlow } from "./import-flow.component";
-export { OptionPicker } from "./option-picker.component";

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 
 import { forbidden, found, type MemberContext, type OrgDb } from "../../platform";
 
-export const selectRoutes = (db: OrgDb) =>
+const selectRoutes = (db: OrgDb) =>
 	db
 		.selectFrom("busRoutes as r")
 		.select([

@@ -20,7 +20,7 @@ export const roomColumns = {
 export const refused = (detail: string) => ({ outcome: "error", detail }) as const;
 
 /** Records by a key that several may share. Putting one in again replaces it. */
-export function indexBy<Item extends { id: string }>(items: Item[], keyOf: (item: Item) => string) {
+function indexBy<Item extends { id: string }>(items: Item[], keyOf: (item: Item) => string) {
 	const groups = new Map<string, Item[]>();
 	const get = (key: string) => groups.get(key) ?? [];
 	function put(item: Item) {
