@@ -33,6 +33,10 @@ export interface Tab extends Audience {
 /** Something that needs the person now, shown at the top of Home. */
 export interface Prompt {
 	key: string;
+	/** `high` when someone else is waiting or a due date has passed, `low` when it is optional. */
+	priority: "high" | "normal" | "low";
+	/** The start of an appointment. Shortly before it, the prompt outranks every priority. */
+	startsAt?: string;
 	icon: IconName;
 	title: string;
 	subtitle: string;

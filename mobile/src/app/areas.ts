@@ -17,7 +17,7 @@ import { adminArea } from "../scenes/admin/admin.area";
 import { notificationsArea } from "../scenes/notifications/notifications.area";
 import type { Area } from "./area";
 
-/** In the order of their tiles and prompts on Home. */
+/** In the order of their tiles on Home. */
 export const areas: readonly Area[] = [
 	requestsArea,
 	suppliesArea,

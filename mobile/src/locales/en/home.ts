@@ -6,6 +6,8 @@ export const home = {
 	allClearHint: "Nothing needs you right now",
 	checking: "Checking what needs you",
 	tapToRetry: "Tap to try again",
+	showMore: "Show {{count}} more",
+	showFewer: "Show fewer",
 	services: "Services",
 	work: "Your work",
 	tileWithCount: "{{label}}, {{count}} pending",

@@ -20,6 +20,7 @@ export function setUpPrompts({ setUp, catalogIsEmpty }: Home): Prompt[] {
 			? []
 			: {
 					key: `set up ${name}`,
+					priority: "normal",
 					icon,
 					title: t(`admin:setUp.${name}`),
 					subtitle: t("admin:setUp.step", { number: index + 1, count: needed.length }),

@@ -33,6 +33,8 @@ function prompts({ nextCar, driverJobs }: Home): Prompt[] {
 		const { count, nextAt, underWay } = driverJobs;
 		shown.push({
 			key: "driverJobs",
+			priority: "normal",
+			startsAt: nextAt,
 			icon: "steering",
 			title: underWay ? t("cars:jobs.underWay") : t("cars:jobs.today", { count }),
 			subtitle: underWay ? t("cars:jobs.endWhenBack") : formatWhen(nextAt),
@@ -42,6 +44,8 @@ function prompts({ nextCar, driverJobs }: Home): Prompt[] {
 	if (nextCar) {
 		shown.push({
 			key: "nextCar",
+			priority: "normal",
+			startsAt: nextCar.at,
 			icon: "car-outline",
 			title: t("cars:yourCar", { when: formatWhen(nextCar.at) }),
 			subtitle: joinParts(nextCar.plate, nextCar.driverName),

@@ -77,11 +77,14 @@ export const commuteArea: Area = {
 				to: ["BusRide", { id: ride.id }],
 				...(ride.completed
 					? {
+							priority: "low",
 							icon: "star-outline",
 							title: t("commute:pass.question"),
 							subtitle: joinParts(ride.routeName, formatTimeOfDay(ride.departure)),
 						}
 					: {
+							priority: "normal",
+							startsAt: ride.departsAt,
 							icon: "qrcode",
 							title: t("commute:pass.next", nameAndTime(ride)),
 							subtitle: ride.routeName,

@@ -68,6 +68,7 @@ export const dormitoryArea: Area = {
 		return [
 			{
 				key: "overdueFees",
+				priority: "high",
 				icon: "receipt-text-clock-outline",
 				title: t("dormitory:overduePrompt", { count }),
 				subtitle: t("dormitory:overduePromptHint"),

@@ -43,6 +43,7 @@ export const repairsArea: Area = {
 	prompts: ({ repairsToRate = [] }) =>
 		repairsToRate.map(({ id, title }) => ({
 			key: id,
+			priority: "low",
 			icon: "star-outline",
 			title: t("repairs:ratePrompt"),
 			subtitle: title,

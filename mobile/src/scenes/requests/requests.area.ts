@@ -34,6 +34,7 @@ export const requestsArea: Area = {
 			? [
 					{
 						key: "todo",
+						priority: "high",
 						icon: "clipboard-check-outline",
 						title: t("requests:needYou", { count: todo.count }),
 						subtitle: t("requests:waited", {

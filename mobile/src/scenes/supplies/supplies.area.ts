@@ -64,6 +64,7 @@ export const suppliesArea: Area = {
 	prompts: ({ readyForPickup = [] }) =>
 		readyForPickup.map(({ id, number, partCount }) => ({
 			key: id,
+			priority: "normal",
 			icon: "package-variant-closed-check",
 			title: t("supplies:request.ready"),
 			subtitle: joinParts(number, t("supplies:request.items", { count: partCount })),

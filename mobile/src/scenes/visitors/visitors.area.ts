@@ -62,6 +62,7 @@ export const visitorsArea: Area = {
 	prompts: ({ guestsOnSite = [] }) =>
 		guestsOnSite.map(({ id, visitorName, checkInAt, from }) => ({
 			key: id,
+			priority: "high",
 			icon: "badge-account-outline",
 			title: t("visitors:arrived", { name: visitorName }),
 			subtitle: t("visitors:presence.since", { time: formatMoment(checkInAt ?? from) }),
