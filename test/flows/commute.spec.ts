@@ -47,7 +47,7 @@ test("a rider books, follows the bus, boards and rates the ride", async ({ serve
 	});
 	const isLive = async () => (await mei.getBusPosition({ params: run })).live;
 	await button(driver, "Bus mode").click();
-	await button(driver, /^Today · 07:30/).click();
+	await button(driver, /^Today, 07:30/).click();
 	await expect(text(driver, "Mei Lin")).toBeVisible();
 	expect(await isLive()).toBe(false);
 	for (const on of [true, false, true]) {
@@ -108,7 +108,7 @@ test("a phone in another time zone follows the organisation's day and deadlines"
 	await expect(code).not.toHaveText(first);
 	await expect(button(page, "Cancel seat")).toHaveCount(0);
 
-	await text(page, "Today · 03:40").click();
+	await text(page, "Today, 03:40").click();
 	await button(page, "Cancel seat").click();
 	await button(sheet(page), "Cancel seat").click();
 	await expect(button(page, "Cancel seat")).toHaveCount(0);

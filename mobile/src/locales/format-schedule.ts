@@ -1,17 +1,19 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { daysAfter } from "@purser/contract";
 import { isSameDay } from "date-fns/isSameDay";
 import { t } from "i18next";
 
-import { formatDay, formatTime, formatWeekday } from "./format";
+import { formatDay, formatTime, formatWeekday, localDay } from "./format";
 
-function dayName(moment: string): string {
-	const daysAhead = differenceInCalendarDays(moment, Date.now());
-	if (daysAhead === 0) return t("today");
-	return daysAhead === 1 ? t("tomorrow") : `${formatWeekday(moment)} ${formatDay(moment)}`;
+/** "Today", "Tomorrow" or "Tue 12 Jan". `date` and `today` are yyyy-MM-dd in one time zone. */
+export function formatRelativeDay(date: string, today: string): string {
+	if (date === today) return t("today");
+	if (date === daysAfter(today, 1)) return t("tomorrow");
+	return `${formatWeekday(date)} ${formatDay(date)}`;
 }
 
-/** An appointment, as in "Tomorrow, 08:00". */
-export const formatWhen = (moment: string): string => `${dayName(moment)}, ${formatTime(moment)}`;
+/** An instant in the phone's time zone, as in "Tomorrow, 08:00". */
+export const formatWhen = (instant: string): string =>
+	`${formatRelativeDay(localDay(instant), localDay(Date.now()))}, ${formatTime(instant)}`;
 
 /** An end names its day only when that isn't the day of its start. */
 export const formatEnd = (from: string, to: string): string =>

@@ -1,6 +1,5 @@
 import {
 	type BusRoute,
-	dayIn,
 	daysAfter,
 	everyWeekday,
 	type RunKey,
@@ -8,27 +7,12 @@ import {
 } from "@purser/contract";
 import { t } from "i18next";
 
-import { useNow } from "../../components";
-import {
-	formatDay,
-	formatTime,
-	formatTimeOfDay,
-	formatWeekday,
-	joinParts,
-} from "../../locales/format";
-import { useMembership } from "../../store/session";
+import { formatTime, formatTimeOfDay, formatWeekday } from "../../locales/format";
+import { formatRelativeDay } from "../../locales/format-schedule";
 
-/** The organisation's day, which the timetable follows wherever the phone is. */
-export const useOrgToday = (): string => dayIn(useMembership().org.timeZone, useNow(60_000));
-
-/** As in "Tomorrow · 07:30". */
-export function formatRunTime({ date, departure }: Omit<RunKey, "routeId">, today: string): string {
-	const near = { [today]: t("commute:today"), [daysAfter(today, 1)]: t("commute:tomorrow") };
-	return joinParts(
-		near[date] ?? `${formatWeekday(date)} ${formatDay(date)}`,
-		formatTimeOfDay(departure),
-	);
-}
+/** A departure in the organisation's time zone, as in "Tomorrow, 07:30". */
+export const formatRunTime = ({ date, departure }: Omit<RunKey, "routeId">, today: string) =>
+	`${formatRelativeDay(date, today)}, ${formatTimeOfDay(departure)}`;
 
 /** For texts that name a run. */
 export const nameAndTime = (run: { routeName: string; departure: string }) => ({

@@ -8,7 +8,7 @@ import { color, contentColumn, radius } from "../../app/app-theme";
 import { IconButton, Sheet, Text, Touchable } from "../../components";
 import { Calendar } from "../../components/forms/calendar.component";
 import { formatLongDay, formatNumber, formatWeekday } from "../../locales/format";
-import { useOrgToday } from "./commute-words";
+import { useOrgToday } from "../../store/use-org-today";
 
 const narrowestForAWeek = 380;
 
@@ -21,7 +21,7 @@ export function useTravelDay(initial = "") {
 
 /** The next days at one tap, and a calendar for any later one. */
 export function DayStrip({ today, date, onPick }: ReturnType<typeof useTravelDay>) {
-	const { t } = useTranslation("commute");
+	const { t } = useTranslation(["commute", "common"]);
 	const styles = useStyleSheet(themedStyles);
 	const [picking, setPicking] = useState(false);
 	const length = useWindowDimensions().width < narrowestForAWeek ? 5 : 7;
@@ -43,7 +43,7 @@ export function DayStrip({ today, date, onPick }: ReturnType<typeof useTravelDay
 								onPress={() => onPick(day)}
 							>
 								<Text variant="caption" color={ink} maxFontSizeMultiplier={1.1}>
-									{day === today ? t("today") : formatWeekday(day)}
+									{day === today ? t("common:today") : formatWeekday(day)}
 								</Text>
 								<Text variant="heading" color={ink} maxFontSizeMultiplier={1.4}>
 									{formatNumber(Number(day.slice(8)))}

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Avatar, Card, Figures, Notice, Row, RowCard, Section, Text } from "../../components";
 import { formatNumber } from "../../locales/format";
+import { useOrgToday } from "../../store/use-org-today";
 import { RunChip, SeatChip } from "./chips.component";
-import { formatBoarding, formatRunTime, useOrgToday } from "./commute-words";
+import { formatBoarding, formatRunTime } from "./commute-words";
 
 export function RunSummary({ run }: { run: BusRun }) {
 	const { t } = useTranslation("commute");

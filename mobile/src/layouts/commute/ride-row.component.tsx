@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Chip, Row } from "../../components";
 import { Stars } from "../../components/rating/stars.component";
 import { useOpen } from "../../navigation/stack-params";
+import { useOrgToday } from "../../store/use-org-today";
 import { SeatChip } from "./chips.component";
-import { formatRunTime, useOrgToday } from "./commute-words";
+import { formatRunTime } from "./commute-words";
 
 function Outcome({ booking: { stars, completed, status } }: { booking: SeatBooking }) {
 	const { t } = useTranslation("commute");

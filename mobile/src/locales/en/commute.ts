@@ -1,8 +1,6 @@
 export const commute = {
 	title: "Commute",
 	views: { routes: "Routes", pass: "My pass", live: "Live" },
-	today: "Today",
-	tomorrow: "Tomorrow",
 	timetable: {
 		day: "Day",
 		pickDay: "Pick a date",

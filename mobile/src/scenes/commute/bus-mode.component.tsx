@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { ListScreen, Row } from "../../components";
 import { RunChip } from "../../layouts/commute/chips.component";
-import { formatRunTime, useOrgToday } from "../../layouts/commute/commute-words";
+import { formatRunTime } from "../../layouts/commute/commute-words";
 import { joinParts } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
 import { useList } from "../../store/queries";
+import { useOrgToday } from "../../store/use-org-today";
 
 /** The runs that a driver can take. */
 export function BusModeScene({ navigation }: SceneProps<"BusMode">) {
