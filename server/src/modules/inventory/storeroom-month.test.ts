@@ -39,12 +39,13 @@ note("2026-03", mei, assembly, gloves, 10, 750);
 note("2026-03", mei, assembly, paper, 5, 400);
 note("2026-03", mei, assembly, rags, 6, null);
 
-// Sara asks for 20 and gets 12. Rejected and cancelled requests use nothing.
+// 12 of Sara's 20 are approved, and count before pickup. Rejected and cancelled requests don't.
 on("2026-03-04T10:00");
 await admin.approveRequest({
 	params: await ask(sara, [paper, 20]),
 	body: { lines: linesOf([paper, 12]) },
 });
+note("2026-03", sara, finance, paper, 12, 400);
 await admin.rejectRequest({ params: await ask(sara, [toner, 5]), body: { reason: "Too many" } });
 await mei.cancelRequest({ params: await ask(mei, [paper, 9]) });
 

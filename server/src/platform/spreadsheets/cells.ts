@@ -37,7 +37,7 @@ const code = <Value>(schema: z.ZodType<Value>): CellReader<Value> => ({
 		if (workbookDate.test(String(cell))) {
 			return new Problem(`The spreadsheet program has turned it into a date. ${retype}`);
 		}
-		return checked(schema, tidyText(asText(cell)).replace(/^'(?=\d+$)/, ""));
+		return checked(schema, tidyText(asText(cell)));
 	},
 });
 

@@ -4,7 +4,7 @@ import Papa from "papaparse";
 import type { OrgContext } from "../context";
 import type { FileContent } from "../http/handler";
 import { todayIn } from "../org-values";
-import { isEscaped, isFormulaError, needsEscape } from "./formulas";
+import { escapeCsvText, escapeWorkbookText } from "./formulas";
 import { inTurns } from "./in-turns";
 import { writeWorkbook } from "./workbook";
 
@@ -15,13 +15,11 @@ export interface ExportColumn<Item> {
 	decimal?: boolean;
 }
 
-const escapeIf = (needed: boolean, text: string) => (needed ? `'${text}` : text);
-
 async function toCsv<Item>(items: readonly Item[], columns: readonly ExportColumn<Item>[]) {
 	const cellsOf = (item: Item) =>
 		columns.map(({ value, decimal }) => {
 			const cell = value(item);
-			return typeof cell === "string" && !decimal ? escapeIf(needsEscape.test(cell), cell) : cell;
+			return typeof cell === "string" && !decimal ? escapeCsvText(cell) : cell;
 		});
 	// Quoted too where another region's spreadsheet program would start a new cell.
 	const toText = (rows: unknown[][]) =>
@@ -35,16 +33,12 @@ async function toCsv<Item>(items: readonly Item[], columns: readonly ExportColum
 const rowsMeasured = 200;
 const widestColumn = 50;
 
-/**
- * A workbook marks each cell as text, a number or a formula, so its text never runs. It is
- * escaped only where an import would otherwise read it as something else.
- */
 function toWorkbook<Item>(items: readonly Item[], columns: readonly ExportColumn<Item>[]) {
 	const cellsOf = (item: Item) =>
 		columns.map(({ value, decimal }) => {
 			const cell = value(item) ?? null;
 			if (typeof cell !== "string") return cell;
-			if (!decimal) return escapeIf(isEscaped(cell) || isFormulaError(cell), cell);
+			if (!decimal) return escapeWorkbookText(cell);
 			return {
 				value: Number(cell),
 				format: `#,##0${cell.replace(/^[^.]*/, "").replace(/\d/g, "0")}`,
