@@ -6,10 +6,10 @@ import type { Cell } from "./grid";
 import { wordKey } from "./headers";
 import { money, whole } from "./number-cells";
 
-/** Without stray or invisible spaces. */
+/** Collapses whitespace, and removes zero-width and control characters. */
 export const tidyText = (text: string, multiline = false): string =>
 	text
-		.replace(/[\u200B\u2060\uFEFF]/g, "")
+		.replace(/[\u200B\u2060\uFEFF]|(?!\s)\p{Cc}/gu, "")
 		.replace(/\r\n?/g, "\n")
 		.replace(multiline ? /[^\S\n]+/g : /\s+/g, " ")
 		.trim()

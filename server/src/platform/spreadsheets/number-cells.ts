@@ -7,8 +7,15 @@ import { meansCurrency, readDigits, splitNumber } from "./numbers";
 
 const maxAmount = 999_999_999_999;
 const notANumber = new Problem("Enter a number, with nothing else in the cell.");
+const scientificNotation = /^\d(?:[.,]\d+)?E[+-]\d+$/i;
 
 function readDecimal(text: string, spelling: Spelling, decimals: number): Big | Problem {
+	// A CSV file holds the displayed digits only, so 1.23E+03 may stand for 1234.
+	if (scientificNotation.test(text)) {
+		return new Problem(
+			"Scientific notation may have dropped digits. Format the column as a number and save it again.",
+		);
+	}
 	const parts = splitNumber(text);
 	if (!parts) return notANumber;
 	const withPoint = readDigits(parts.digits, "point");
