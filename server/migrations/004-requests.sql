@@ -20,6 +20,7 @@ create table requests (
 );
 create index on requests (org_id, requester_id, created_at, id);
 create index on requests (org_id, created_at, id) where waiting;
+create index on requests (org_id, requester_id) where waiting;
 call isolate('requests');
 
 create table request_events (

@@ -28,6 +28,8 @@ create unique index item_barcode_taken on supply_items (org_id, barcode) where b
 create unique index item_code_taken on supply_items (org_id, code_key) where not archived;
 create index on supply_items (org_id, search, id) where not archived;
 create index on supply_items using gin (search gin_trgm_ops) where not archived;
+-- With the default 100 histogram buckets, a rare word looks common and the trigram index is skipped.
+alter table supply_items alter search set statistics 1000;
 call isolate('supply_items');
 
 -- Skips numbers that someone has already typed in as a code.

@@ -3,6 +3,7 @@ import { type SelectQueryBuilder, sql, type StringReference } from "kysely";
 import { z } from "zod";
 
 import { invalid } from "./refusal";
+import type { ValueOrSlot } from "./statement";
 
 /** The sort value and id of the last row seen. Unlike an offset, it costs the same at any depth. */
 const position = z.tuple([z.string(), z.string()]);
@@ -30,31 +31,50 @@ export function toPage<Row>(
 	};
 }
 
+type SortColumns<DB, From extends keyof DB> = [
+	sortBy: StringReference<DB, From>,
+	id: StringReference<DB, From>,
+];
+
+interface PageBounds {
+	direction: "asc" | "desc";
+	after: [sortValue: ValueOrSlot<string>, id: ValueOrSlot<string>] | undefined;
+	rowLimit: ValueOrSlot<number>;
+}
+
+/** The query that `paginate` runs, for use in a `statement`. */
+export function selectPage<DB, From extends keyof DB, Row>(
+	select: SelectQueryBuilder<DB, From, Row>,
+	order: SortColumns<DB, From>,
+	{ direction, after, rowLimit }: PageBounds,
+) {
+	const [sortBy, id] = [sql.ref(order[0]), sql.ref(order[1])];
+	const comparison = sql.raw(direction === "asc" ? ">" : "<");
+	const remaining = after
+		? select.where(sql<boolean>`(${sortBy}, ${id}) ${comparison} (${after[0]}, ${after[1]})`)
+		: select;
+	return remaining
+		.select(sql`array[${sortBy}::text, ${id}::text]`.as("pagePosition"))
+		.orderBy(sortBy, direction)
+		.orderBy(id, direction)
+		.limit(rowLimit)
+		.$castTo<Row & { pagePosition: Position }>();
+}
+
 /** One page of a query, sorted by a column and then by a unique one. Neither may be null. */
 export async function paginate<DB, From extends keyof DB, Row>(
 	select: SelectQueryBuilder<DB, From, Row>,
 	{ cursor, limit }: PageQuery,
-	order: [sortBy: StringReference<DB, From>, id: StringReference<DB, From>],
+	order: SortColumns<DB, From>,
 	direction: "asc" | "desc" = "asc",
 ): Promise<Page<Row>> {
-	const [sortBy, id] = [sql.ref(order[0]), sql.ref(order[1])];
-	const after = readCursor(cursor);
-	const beyond = sql.raw(direction === "asc" ? ">" : "<");
-	const remaining = after
-		? select.where(sql<boolean>`(${sortBy}, ${id}) ${beyond} (${after[0]}, ${after[1]})`)
-		: select;
-	const rows = await remaining
-		.select(sql`array[${sortBy}::text, ${id}::text]`.as("pagePosition"))
-		.orderBy(sortBy, direction)
-		.orderBy(id, direction)
-		.limit(limit + 1)
-		.$castTo<Row & { pagePosition: Position }>()
-		.execute();
+	const bounds = { direction, after: readCursor(cursor), rowLimit: limit + 1 };
+	const rows = await selectPage(select, order, bounds).execute();
 	return toPage(rows as (Row & { pagePosition: Position })[], limit, (row) => row.pagePosition);
 }
 
 /** Whether a `fold`ed column holds every word of a search. An empty search matches everything. */
-export const matchesSearch = (column: string, words: string | undefined) =>
+export const matchesSearch = (column: string, words: ValueOrSlot<string> | undefined) =>
 	words
 		? sql<boolean>`${sql.ref(column)} like all ((select search_patterns(${words}))::text[])`
 		: sql<boolean>`true`;

@@ -1,7 +1,7 @@
 import { legsAsDriven, type Named } from "@purser/contract";
 import { sql } from "kysely";
 
-import { found, type OrgContext, type OrgDb } from "../../platform";
+import { found, type OrgContext, type OrgDb, type ValueOrSlot } from "../../platform";
 import { rideOf } from "./rides";
 
 const coRiders = sql<Named[]>`(
@@ -12,7 +12,7 @@ export const selectCarRequests = (db: OrgDb) =>
 	db.selectFrom("carRequests as car").innerJoin("requests as r", "r.id", "car.requestId");
 
 /** Written so that Mine can combine it with the requester's own index. */
-export const isCoRider = (memberId: string) =>
+export const isCoRider = (memberId: ValueOrSlot<string>) =>
 	sql<boolean>`r.id = any (array(select request_id from co_riders where member_id = ${memberId}))`;
 
 export type CarRequestRecord = Awaited<ReturnType<typeof readCarRequest>>;

@@ -4,7 +4,14 @@ import { sql } from "kysely";
 import { handle, type ServerModule } from "../../platform";
 import { deliver } from "./notify";
 
-export { type Notification, notify, queueMail } from "./notify";
+export {
+	buildNotifyQuery,
+	getSender,
+	type Notification,
+	notify,
+	queueMail,
+	type Sender,
+} from "./notify";
 
 const settingsOf = ({ mutedTopics }: { mutedTopics: string[] }) =>
 	Object.fromEntries(

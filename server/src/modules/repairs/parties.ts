@@ -1,9 +1,9 @@
 import { actsAs } from "@purser/contract";
 import { type RawBuilder, sql } from "kysely";
 
-import type { MemberContext, OrgDb } from "../../platform";
+import type { OrgDb } from "../../platform";
 import { holdersOf } from "../people";
-import { isRoutedTo, type RequestKind } from "../requests";
+import { type CallerScope, isRoutedTo, type RequestKind } from "../requests";
 
 /**
  * The technician of `areas as a`, if they can act today. It is asked on every read, so open repairs
@@ -12,7 +12,7 @@ import { isRoutedTo, type RequestKind } from "../requests";
 export const ableTechnician = (db: OrgDb) =>
 	holdersOf(db, "service").where("holder.id", "=", sql.ref<string>("a.technicianId"));
 
-export const areasServedBy = ({ db, actor }: MemberContext) => sql`array(
+export const areasServedBy = ({ db, actor }: Pick<CallerScope, "db" | "actor">) => sql`array(
 	select a.id from areas a
 	where a.technician_id = ${actor.id}
 		or (a.technician_id = any (array${holdersOf(db, "service")})) is not true)`;
@@ -25,15 +25,15 @@ const repairHas = (condition: RawBuilder<unknown>) =>
 	sql<boolean>`(select ${condition} from repairs own where own.request_id = r.id)`;
 
 /** A repair reaches its technician on approval, which is when it gets its payer. */
-const isTechnician = (context: MemberContext) =>
+const isTechnician = (context: CallerScope) =>
 	actsAs(context.actor, "service")
 		? repairHas(sql`own.payer is not null and own.area_id = any (${areasServedBy(context)})`)
 		: sql.lit(false);
 
-const isRequester = ({ actor }: MemberContext) => sql`r.requester_id = ${actor.id}`;
+const isRequester = ({ actor }: CallerScope) => sql`r.requester_id = ${actor.id}`;
 
 /** Whoever approved the repair, and whoever would decide it today. */
-const speaksForOrganisation = (context: MemberContext) =>
+const speaksForOrganisation = (context: CallerScope) =>
 	actsAs(context.actor, "approver")
 		? repairHas(sql`own.payer = 'organisation'
 			and (own.approved_by = ${context.actor.id} or ${isRoutedTo(context)})`)

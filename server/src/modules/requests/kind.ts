@@ -10,7 +10,8 @@ import type {
 } from "@purser/contract";
 import type { Expression, SqlBool } from "kysely";
 
-import type { MemberContext, OrgContext } from "../../platform";
+import type { BuildContext, MemberContext, OrgContext } from "../../platform";
+import type { CallerScope } from "./routing";
 
 export type RequestRecord = RequestSummary & { departmentId: string | null };
 
@@ -53,7 +54,7 @@ export interface RequestKind<Kind extends RequestKindName = RequestKindName> {
 		) => Promise<unknown>;
 	};
 	/** The kind's own parties, each a condition on `requests as r` that says if the caller is one. */
-	parties?: Record<string, (context: MemberContext) => Expression<SqlBool>>;
+	parties?: Record<string, (caller: CallerScope) => Expression<SqlBool>>;
 }
 
 type AnyRequestKind = { [Kind in RequestKindName]: RequestKind<Kind> }[RequestKindName];
@@ -64,10 +65,10 @@ declare module "../../platform/context" {
 	}
 }
 
-export const registeredKinds = ({ modules }: OrgContext): AnyRequestKind[] =>
+export const registeredKinds = ({ modules }: BuildContext): AnyRequestKind[] =>
 	modules.flatMap((module) => module.requestKinds ?? []);
 
-export function kindNamed(context: OrgContext, name: RequestKindName): AnyRequestKind {
+export function kindNamed(context: BuildContext, name: RequestKindName): AnyRequestKind {
 	const kind = registeredKinds(context).find((candidate) => candidate.name === name);
 	if (!kind) throw new Error(`No module registers ${name} requests.`);
 	return kind;

@@ -1,9 +1,29 @@
-import { type Home, type QueryOf, type Routes, workflows } from "@purser/contract";
+import {
+	type Home,
+	type ModuleName,
+	type QueryOf,
+	type RequestKindName,
+	type RequestStatus,
+	type Role,
+	type Routes,
+	workflows,
+} from "@purser/contract";
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import { matchesSearch, type MemberContext, type OrgDb, paginate } from "../../platform";
+import {
+	type BuildContext,
+	defineStatementVariants,
+	matchesSearch,
+	type MemberContext,
+	type OrgDb,
+	readCursor,
+	selectPage,
+	type Slots,
+	toPage,
+} from "../../platform";
 import { registeredKinds } from "./kind";
 import { partyCondition } from "./parties";
+import { type CallerFacts, callerFacts, type CallerScope, createCallerScope } from "./routing";
 
 export const selectRequests = (db: OrgDb) =>
 	db
@@ -15,56 +35,120 @@ export const selectRequests = (db: OrgDb) =>
 const anyOf = (conditions: Expression<SqlBool>[]) =>
 	sql<boolean>`(${sql.join([sql`false`, ...conditions.map((each) => sql`(${each})`)], sql` or `)})`;
 
-const enabledKinds = (context: MemberContext) =>
-	registeredKinds(context).filter(({ name }) =>
-		context.org.enabledModules.includes(workflows[name].module),
-	);
+/** The parts of a caller that change the SQL text of their lists. */
+interface CallerVariant {
+	roles: Role[];
+	enabledModules: ModuleName[];
+}
 
-function isTodo(context: MemberContext) {
-	const openSteps = enabledKinds(context).flatMap((kind) =>
+const getCallerVariant = ({ actor, org }: MemberContext): CallerVariant => ({
+	roles: actor.roles,
+	enabledModules: org.enabledModules,
+});
+
+const getEnabledKinds = (context: BuildContext, { enabledModules }: CallerVariant) =>
+	registeredKinds(context).filter(({ name }) => enabledModules.includes(workflows[name].module));
+
+type Kinds = ReturnType<typeof getEnabledKinds>;
+
+function isTodo(caller: CallerScope, kinds: Kinds) {
+	const openSteps = kinds.flatMap((kind) =>
 		workflows[kind.name].steps
 			.filter((step) => step.todo)
 			.map(
 				(step) => sql<boolean>`r.kind = ${sql.lit(kind.name)}
 					and r.status in (${sql.join(step.from.map((status) => sql.lit(status)))})
-					and ${anyOf(step.by.map((party) => partyCondition(context, kind, party)))}`,
+					and ${anyOf(step.by.map((party) => partyCondition(caller, kind, party)))}`,
 			),
 	);
 	return sql<boolean>`r.waiting and ${anyOf(openSteps)}`;
 }
 
-function isMine(context: MemberContext) {
-	const kinds = enabledKinds(context);
+function isMine(caller: CallerScope, kinds: Kinds) {
 	const shared = kinds.flatMap((kind) =>
 		(workflows[kind.name].sharedWith ?? []).map(
 			(party) =>
-				sql<boolean>`r.kind = ${sql.lit(kind.name)} and (${partyCondition(context, kind, party)})`,
+				sql<boolean>`r.kind = ${sql.lit(kind.name)} and (${partyCondition(caller, kind, party)})`,
 		),
 	);
 	return sql<boolean>`r.kind = any (${kinds.map((kind) => kind.name)})
-		and ${anyOf([sql`r.requester_id = ${context.actor.id}`, ...shared])}`;
+		and ${anyOf([sql`r.requester_id = ${caller.actor.id}`, ...shared])}`;
 }
 
-export function listRequests(context: MemberContext, query: QueryOf<Routes["listRequests"]>) {
-	const { view, kind, status, q } = query;
-	const matching = selectRequests(context.db)
-		.where(view === "todo" ? isTodo(context) : isMine(context))
-		.where((eb) => eb.and({ "r.kind": kind, "r.status": status }))
-		.where(anyOf([matchesSearch("r.search", q), matchesSearch("requester.search", q)]));
-	return paginate(matching, query, ["r.createdAt", "r.id"], view === "todo" ? "asc" : "desc");
+interface ListVariant extends CallerVariant {
+	view: "mine" | "todo";
+	kind: RequestKindName | undefined;
+	status: RequestStatus | undefined;
+	hasSearch: boolean;
+	hasCursor: boolean;
 }
+
+interface ListValues extends CallerFacts {
+	searchText: string;
+	afterCreatedAt: string;
+	afterId: string;
+	rowLimit: number;
+}
+
+const selectRequestPage = defineStatementVariants(
+	(context, slots: Slots<ListValues>, variant: ListVariant) => {
+		const caller = createCallerScope(context.db, variant.roles, slots);
+		const kinds = getEnabledKinds(context, variant);
+		const searchText = variant.hasSearch ? slots.searchText : undefined;
+		const matching = selectRequests(context.db)
+			.where(variant.view === "todo" ? isTodo(caller, kinds) : isMine(caller, kinds))
+			.where((eb) => eb.and({ "r.kind": variant.kind, "r.status": variant.status }))
+			.where(
+				anyOf([
+					matchesSearch("r.search", searchText),
+					matchesSearch("requester.search", searchText),
+				]),
+			);
+		return selectPage(matching, ["r.createdAt", "r.id"], {
+			direction: variant.view === "todo" ? "asc" : "desc",
+			after: variant.hasCursor ? [slots.afterCreatedAt, slots.afterId] : undefined,
+			rowLimit: slots.rowLimit,
+		});
+	},
+);
+
+export async function listRequests(context: MemberContext, query: QueryOf<Routes["listRequests"]>) {
+	const { view, kind, status, q: searchText = "", cursor, limit } = query;
+	const [afterCreatedAt, afterId] = readCursor(cursor) ?? ["", ""];
+	const rows = await selectRequestPage(
+		context,
+		{ ...callerFacts(context), searchText, afterCreatedAt, afterId, rowLimit: limit + 1 },
+		{
+			...getCallerVariant(context),
+			view,
+			kind,
+			status,
+			hasSearch: searchText !== "",
+			hasCursor: Boolean(cursor),
+		},
+	);
+	return toPage(rows, limit, (row) => row.pagePosition);
+}
+
+const selectRequestCounts = defineStatementVariants(
+	(context, slots: Slots<CallerFacts>, variant: CallerVariant) => {
+		const caller = createCallerScope(context.db, variant.roles, slots);
+		const kinds = getEnabledKinds(context, variant);
+		return sql<Home>`
+			select
+				(select json_build_object('count', count(*), 'oldestAt', iso(min(r.created_at)))
+					from requests r where ${isTodo(caller, kinds)}) as todo,
+				(select coalesce(json_object_agg(kind, count order by kind), '{}') from (
+					select r.kind, count(*) from requests r
+					where r.waiting and ${isMine(caller, kinds)} group by r.kind) counts) as open_requests`;
+	},
+);
 
 export async function countRequests(context: MemberContext): Promise<Home> {
-	const requests = context.db.selectFrom("requests as r").select(sql<number>`count(*)`.as("count"));
-	const todo = await requests
-		.select(sql<string | null>`min(r.created_at)`.as("oldestAt"))
-		.where(isTodo(context))
-		.executeTakeFirstOrThrow();
-	const open = await requests
-		.select("r.kind")
-		.where(sql<boolean>`r.waiting and ${isMine(context)}`)
-		.groupBy("r.kind")
-		.orderBy("r.kind")
-		.execute();
-	return { todo, openRequests: Object.fromEntries(open.map(({ kind, count }) => [kind, count])) };
+	const [counts = {}] = await selectRequestCounts(
+		context,
+		callerFacts(context),
+		getCallerVariant(context),
+	);
+	return counts;
 }

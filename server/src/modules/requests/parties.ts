@@ -1,32 +1,59 @@
-import { actsAs, type Party, type Role, roles, workflows } from "@purser/contract";
+import {
+	actsAs,
+	type Party,
+	type RequestKindName,
+	type Role,
+	roles,
+	workflows,
+} from "@purser/contract";
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import type { MemberContext } from "../../platform";
+import { defineStatementVariants, type MemberContext, type Slots } from "../../platform";
 import { kindNamed, type RequestKind, type RequestRecord } from "./kind";
-import { isRoutedTo } from "./routing";
+import {
+	type CallerFacts,
+	callerFacts,
+	type CallerScope,
+	createCallerScope,
+	isRoutedTo,
+} from "./routing";
 
 export const isRole = (party: Party): party is Role => roles.includes(party as Role);
 
 /** For lists: a condition on `requests as r` that holds where the caller is this party. */
 export function partyCondition(
-	context: MemberContext,
+	caller: CallerScope,
 	kind: Pick<RequestKind, "name" | "parties">,
 	party: Party,
 ): Expression<SqlBool> {
 	const ownParty = kind.parties?.[party];
-	if (ownParty) return ownParty(context);
-	if (party === "requester") return sql`r.requester_id = ${context.actor.id}`;
-	if (party === "decider") return isRoutedTo(context);
-	if (isRole(party)) return sql.lit(actsAs(context.actor, party));
+	if (ownParty) return ownParty(caller);
+	if (party === "requester") return sql`r.requester_id = ${caller.actor.id}`;
+	if (party === "decider") return isRoutedTo(caller);
+	if (isRole(party)) return sql.lit(actsAs(caller.actor, party));
 	throw new Error(`${kind.name} requests define no party named ${party}.`);
 }
+
+const selectKindParties = defineStatementVariants(
+	(
+		context,
+		slots: Slots<CallerFacts & { id: string }>,
+		variant: { kind: RequestKindName; roles: Role[] },
+	) => {
+		const caller = createCallerScope(context.db, variant.roles, slots);
+		const columns = Object.entries(kindNamed(context, variant.kind).parties ?? {}).map(
+			([party, buildCondition]) => sql`(${buildCondition(caller)}) is true`.as(party),
+		);
+		return context.db.selectFrom("requests as r").select(columns).where("r.id", "=", slots.id);
+	},
+);
 
 /** For one request: each party of its workflow that the caller is. */
 export async function partiesOf(
 	context: MemberContext,
 	request: RequestRecord & { isOwnDecision: boolean | null; standsInFor: string | null },
 ): Promise<Party[]> {
-	const { db, actor } = context;
+	const { actor } = context;
 	const isRequester = request.requesterId === actor.id;
 	const answers: Partial<Record<Party, unknown>> = {
 		requester: isRequester,
@@ -34,14 +61,13 @@ export async function partiesOf(
 			request.isOwnDecision || request.standsInFor || (actsAs(actor, "admin") && !isRequester),
 	};
 
-	const ownParties = Object.entries(kindNamed(context, request.kind).parties ?? {});
-	if (ownParties.length > 0) {
-		const ownAnswers = await db
-			.selectFrom("requests as r")
-			.select(ownParties.map(([party, holds]) => sql`(${holds(context)}) is true`.as(party)))
-			.where("r.id", "=", request.id)
-			.executeTakeFirstOrThrow();
-		Object.assign(answers, ownAnswers);
+	if (kindNamed(context, request.kind).parties) {
+		const [kindAnswers] = await selectKindParties(
+			context,
+			{ ...callerFacts(context), id: request.id },
+			{ kind: request.kind, roles: actor.roles },
+		);
+		Object.assign(answers, kindAnswers);
 	}
 
 	const { steps, sharedWith = [] } = workflows[request.kind];

@@ -1,4 +1,4 @@
-import { actsAs, type ResponseOf, type Routes } from "@purser/contract";
+import { actsAs, type ResponseOf, type Role, type Routes } from "@purser/contract";
 import { type Expression, sql } from "kysely";
 
 import {
@@ -7,6 +7,7 @@ import {
 	type OrgDb,
 	type Slots,
 	todayIn,
+	type ValueOrSlot,
 } from "../../platform";
 import { holdersOf } from "../people";
 
@@ -49,31 +50,47 @@ export function standsInFor({ callerId, isApprover, today }: Slots<CallerFacts>)
 		limit 1) end`;
 }
 
-export function isRoutedTo(context: MemberContext) {
-	const { callerId, today, isApprover, isAdmin } = callerFacts(context);
-	if (!isApprover) return sql<boolean>`false`;
+/** The caller, as the conditions of a cached statement see them: roles are fixed, the rest are slots. */
+export interface CallerScope {
+	db: OrgDb;
+	actor: { id: ValueOrSlot<string>; roles: readonly Role[] };
+	today: ValueOrSlot<string>;
+}
+
+export const createCallerScope = (
+	db: OrgDb,
+	roles: readonly Role[],
+	{ callerId, today }: Slots<CallerFacts>,
+): CallerScope => ({ db, actor: { id: callerId, roles }, today });
+
+export function isRoutedTo({ db, actor, today }: CallerScope) {
+	if (!actsAs(actor, "approver")) return sql<boolean>`false`;
 	// As literals, the roles let PostgreSQL plan a list without the parts that can't apply.
 	const caller = {
-		callerId: sql.val(callerId),
-		today: sql.val(today),
+		callerId: sql<string>`${actor.id}`,
+		today: sql<string>`${today}`,
 		isApprover: sql.lit(true),
-		isAdmin: sql.lit(isAdmin),
+		isAdmin: sql.lit(actsAs(actor, "admin")),
 	};
-	return sql<boolean>`(${isOwnDecision(context.db, caller)} or ${standsInFor(caller)} is not null)`;
+	return sql<boolean>`(${isOwnDecision(db, caller)} or ${standsInFor(caller)} is not null)`;
 }
 
 /** The ids of everyone in whose To do list a request waits for its decision. */
-export const decidersOf = (
-	context: OrgContext,
-	request: { id: string; requesterId: string },
+export const selectDeciders = (
+	db: OrgDb,
+	request: { id: ValueOrSlot<string>; requesterId: ValueOrSlot<string> },
+	today: ValueOrSlot<string>,
 ) => sql`(
 	with own as (
 		select unnest(coalesce(
 			(select array[a.id] ${approverOfRequest}),
-			array${otherAdmins(context.db, request.requesterId)})) as id
+			array${otherAdmins(db, request.requesterId)})) as id
 		from requests r where r.id = ${request.id})
 	select id from own
-	union select s.id ${standInsOn(todayIn(context))} and s.member_id in (select id from own))`;
+	union select s.id ${standInsOn(today)} and s.member_id in (select id from own))`;
+
+export const decidersOf = (context: OrgContext, request: { id: string; requesterId: string }) =>
+	selectDeciders(context.db, request, todayIn(context));
 
 export async function whoDecides(
 	context: MemberContext,

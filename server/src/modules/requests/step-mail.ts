@@ -1,11 +1,18 @@
-import { type Party, type RequestAction, type RequestStatus, workflows } from "@purser/contract";
+import {
+	type Party,
+	type RequestAction,
+	type RequestStatus,
+	type Role,
+	workflows,
+} from "@purser/contract";
+import { sql } from "kysely";
 
-import type { OrgContext } from "../../platform";
-import { type Notification, notify } from "../notifications";
+import { defineStatementVariants, type OrgContext, type Slots, todayIn } from "../../platform";
+import { buildNotifyQuery, getSender, type Sender } from "../notifications";
 import { holdersOf } from "../people";
 import type { RequestRecord } from "./kind";
 import { isRole } from "./parties";
-import { decidersOf } from "./routing";
+import { selectDeciders } from "./routing";
 
 type Request = Pick<
 	RequestRecord,
@@ -31,35 +38,70 @@ const news: Partial<Record<RequestAction, string>> = {
 	quote: "has a quote",
 };
 
-function whoIs(context: OrgContext, request: Request, party: Party) {
-	if (party === "decider") return [decidersOf(context, request)];
-	return isRole(party) && party !== "employee" ? [holdersOf(context.db, party)] : [];
+interface StepMailValues extends Sender {
+	id: string;
+	requesterId: string;
+	today: string;
+	todoSubject: string;
+	todoText: string;
+	newsSubject: string;
+	newsText: string;
 }
 
+type NotifiedParty = "decider" | Exclude<Role, "employee">;
+
+const isNotifiedParty = (party: Party): party is NotifiedParty =>
+	party === "decider" || (isRole(party) && party !== "employee");
+
+const enqueueStepMail = defineStatementVariants(
+	(
+		{ db },
+		slots: Slots<StepMailValues>,
+		variant: { nextParties: NotifiedParty[]; hasNews: boolean },
+	) => {
+		const toNextParties = variant.nextParties.map((party) => ({
+			topic: "needsYou" as const,
+			recipientIds: sql`array${party === "decider" ? selectDeciders(db, slots, slots.today) : holdersOf(db, party)}`,
+			subject: slots.todoSubject,
+			text: slots.todoText,
+		}));
+		const toRequester = {
+			topic: "yourRequests" as const,
+			recipientIds: sql`array[${slots.requesterId}::uuid]`,
+			subject: slots.newsSubject,
+			text: slots.newsText,
+		};
+		return buildNotifyQuery(
+			slots,
+			variant.hasNews ? [...toNextParties, toRequester] : toNextParties,
+		);
+	},
+);
+
 /** Tells the requester what happened, and those whose turn it now is that it is. */
-export function mailAbout(context: OrgContext, request: Request, event: Event): Promise<void> {
-	const { number, title, requesterId, requesterName } = request;
+export async function mailAbout(
+	context: OrgContext,
+	request: Request,
+	event: Event,
+): Promise<void> {
+	const { id, number, title, requesterId, requesterName } = request;
 	const workflow = workflows[request.kind];
-	const notifications: Notification[] = workflow.steps
+	const nextParties = workflow.steps
 		.filter((step) => step.todo && event.to !== event.from && step.from.includes(event.to))
 		.flatMap((step) => step.by)
-		.flatMap((party): Notification["to"][] => whoIs(context, request, party))
-		.map((to) => ({
-			topic: "needsYou",
-			to,
-			subject: `${number} needs you`,
-			text: `${requesterName}: ${title}\n\nIt is under Requests, in your To do list.`,
-		}));
+		.filter(isNotifiedParty);
+	const outcome = workflow.news?.[event.action] ?? news[event.action];
+	if (nextParties.length === 0 && !outcome) return;
 
-	const happened = workflow.news?.[event.action] ?? news[event.action];
-	if (happened) {
-		const text = [`${number} (${title}) ${happened}.`, event.note].filter(Boolean).join("\n\n");
-		notifications.push({
-			topic: "yourRequests",
-			to: [requesterId],
-			subject: `${number} ${happened}`,
-			text,
-		});
-	}
-	return notify(context, ...notifications);
+	const values = {
+		...getSender(context),
+		id,
+		requesterId,
+		today: todayIn(context),
+		todoSubject: `${number} needs you`,
+		todoText: `${requesterName}: ${title}\n\nIt is under Requests, in your To do list.`,
+		newsSubject: `${number} ${outcome}`,
+		newsText: [`${number} (${title}) ${outcome}.`, event.note].filter(Boolean).join("\n\n"),
+	};
+	await enqueueStepMail(context, values, { nextParties, hasNews: Boolean(outcome) });
 }

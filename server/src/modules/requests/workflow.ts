@@ -4,6 +4,7 @@ import {
 	type RequestDetail,
 	type RequestKindName,
 	type RequestOf,
+	type RequestStatus,
 	type Step,
 	stepsFor,
 	workflows,
@@ -33,6 +34,31 @@ interface NewRequest<Kind> {
 	departmentId?: string | null;
 }
 
+interface NewRequestValues {
+	kind: RequestKindName;
+	numberPrefix: string;
+	title: string;
+	partCount: number;
+	startsAt: string | null;
+	departmentId: string | null;
+	requesterId: string;
+	now: Date;
+}
+
+const insertRequest = statement(
+	(_db, values: Slots<NewRequestValues>) => sql<{ id: string; number: string }>`
+		with inserted as (
+			insert into requests (
+				kind, number, status, waiting, title, part_count, starts_at, department_id, requester_id, created_at)
+			values (${values.kind}, next_number(${values.numberPrefix}), 'submitted', true, ${values.title},
+				${values.partCount}, ${values.startsAt}, ${values.departmentId}, ${values.requesterId}, ${values.now})
+			returning id, number, status, requester_id, created_at),
+		first_event as (
+			insert into request_events (request_id, action, status, actor_id, at)
+			select id, 'submit', status, requester_id, created_at from inserted)
+		select id, number from inserted`,
+);
+
 /** Opens a request. `saveOwnFields` stores what is particular to its kind. */
 export async function submitRequest<Kind extends RequestKindName>(
 	context: MemberContext,
@@ -40,23 +66,24 @@ export async function submitRequest<Kind extends RequestKindName>(
 	saveOwnFields: (requestId: string) => Promise<unknown>,
 ): Promise<RequestOf<Kind>> {
 	const { db, actor, now } = context;
-	const { id, number } = await db
-		.insertInto("requests")
-		.values({
-			departmentId: actor.departmentId,
-			...request,
-			number: sql`next_number(${workflows[request.kind].prefix})`,
-			status: "submitted",
-			waiting: true,
-			requesterId: actor.id,
-			createdAt: now,
-		})
-		.returning(["id", "number"])
-		.executeTakeFirstOrThrow();
-	await db
-		.insertInto("requestEvents")
-		.values({ requestId: id, action: "submit", status: "submitted", actorId: actor.id, at: now })
-		.execute();
+	const {
+		kind,
+		title,
+		partCount = 1,
+		startsAt = null,
+		departmentId = actor.departmentId,
+	} = request;
+	const [inserted] = await insertRequest(db, {
+		kind,
+		numberPrefix: workflows[kind].prefix,
+		title,
+		partCount,
+		startsAt,
+		departmentId,
+		requesterId: actor.id,
+		now,
+	});
+	const { id, number } = found(inserted, "request");
 	await saveOwnFields(id);
 	await mailAbout(
 		context,
@@ -85,6 +112,27 @@ async function lockWhatComesFirst(
 		await kind.lockFirst?.[action]?.(context, id, body as never);
 }
 
+interface StepValues {
+	requestId: string;
+	action: RequestAction;
+	status: RequestStatus;
+	waiting: boolean;
+	actorId: string | null;
+	onBehalfOfId: string | null;
+	note: string | null;
+	selfDecided: boolean;
+	now: Date;
+}
+
+const recordStep = statement(
+	(_db, step: Slots<StepValues>) => sql`
+		with updated as (
+			update requests set status = ${step.status}, waiting = ${step.waiting} where id = ${step.requestId})
+		insert into request_events (request_id, action, status, actor_id, on_behalf_of_id, note, self_decided, at)
+		values (${step.requestId}, ${step.action}, ${step.status}, ${step.actorId}, ${step.onBehalfOfId},
+			${step.note}, ${step.selfDecided}, ${step.now})`,
+);
+
 /** The one place where a request's status changes and its timeline grows. */
 async function applyStep(
 	context: OrgContext,
@@ -99,14 +147,17 @@ async function applyStep(
 		(await effect?.(context, request, body as never)) ?? {};
 	const isDecision = step.action === "approve" || step.action === "reject";
 	const selfDecided = isDecision && actor?.id === request.requesterId;
-	await sql`
-		with moved as (
-			update requests set status = ${status}, waiting = ${isWaiting(workflows[request.kind], status)}
-			where id = ${request.id})
-		insert into request_events (request_id, action, status, actor_id, on_behalf_of_id, note, self_decided, at)
-		values (${request.id}, ${step.action}, ${status}, ${actor?.id ?? null}, ${onBehalfOfId},
-			${note}, ${selfDecided}, ${now})
-	`.execute(db);
+	await recordStep(db, {
+		requestId: request.id,
+		action: step.action,
+		status,
+		waiting: isWaiting(workflows[request.kind], status),
+		actorId: actor?.id ?? null,
+		onBehalfOfId,
+		note,
+		selfDecided,
+		now,
+	});
 	await mailAbout(context, request, {
 		action: step.action,
 		from: request.status,

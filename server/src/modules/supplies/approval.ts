@@ -4,7 +4,11 @@ import { sql } from "kysely";
 import { conflict, invalid, type OrgContext } from "../../platform";
 import type { RequestRecord } from "../requests";
 import { moveStock } from "./ledger";
-import { type Line, lockLines, quantitiesWithin, updateLines } from "./lines";
+import { defineLineUpdate, type Line, lockLines, quantitiesWithin } from "./lines";
+
+const saveApprovedLines = defineLineUpdate(
+	sql`approved_qty = given.qty, unit_cost = given.unit_cost`,
+);
 
 /** The lines with the approver's lower quantities in place of the requested ones. */
 function asApproved(requested: Line[], changes: ItemQuantity[]): Line[] {
@@ -48,12 +52,7 @@ export async function takeStock(
 ) {
 	const lines = asApproved(await lockLines(context.db, request.id), body.lines ?? []);
 	requireStock(lines);
-	await updateLines(
-		context.db,
-		request.id,
-		sql`approved_qty = given.qty, unit_cost = given.unit_cost`,
-		lines,
-	);
+	await saveApprovedLines(context.db, request.id, lines);
 	await moveStock(
 		context,
 		{ kind: "approval", request },

@@ -16,19 +16,41 @@ import {
 	type OrgDb,
 	readCursor,
 	Refusal,
+	type Slots,
+	statement,
 	toPage,
 } from "../../platform";
 import { attachPhotos } from "../files";
 import { exactCost, readItem, selectItem, selectListedItems } from "./items";
 import { moveStock } from "./ledger";
 
+interface SearchValues {
+	searchText: string | null;
+	category: string | null;
+	ids: string[] | null;
+	afterSearch: string | null;
+	afterId: string | null;
+	rowLimit: number;
+}
+
+const selectMatchingItems = statement(
+	(_db, { searchText, category, ids, afterSearch, afterId, rowLimit }: Slots<SearchValues>) =>
+		sql<SupplyItem & { search: string }>`
+			select * from search_supply_items(
+				search_patterns(${searchText}), ${category}, ${ids}, ${afterSearch}, ${afterId}, ${rowLimit})`,
+);
+
 async function searchItems(db: OrgDb, query: QueryOf<Routes["listSupplyItems"]>) {
 	const { q, category = null, ids = null, cursor, limit } = query;
 	const [afterSearch = null, afterId = null] = readCursor(cursor) ?? [];
-	const { rows } = await sql<SupplyItem & { search: string }>`
-		select * from search_supply_items(
-			search_patterns(${q || null}), ${category}, ${ids}, ${afterSearch}, ${afterId}, ${limit + 1})
-	`.execute(db);
+	const rows = await selectMatchingItems(db, {
+		searchText: q || null,
+		category,
+		ids,
+		afterSearch,
+		afterId,
+		rowLimit: limit + 1,
+	});
 	return toPage(rows, limit, (item) => [item.search, item.id]);
 }
 

@@ -2,7 +2,7 @@ import { actsAs, recentUseDays } from "@purser/contract";
 import { subDays } from "date-fns";
 import { sql } from "kysely";
 
-import type { MemberContext } from "../../platform";
+import { type MemberContext, type Slots, statement } from "../../platform";
 import type { RequestRecord } from "../requests";
 import { selectLines } from "./lines";
 
@@ -21,13 +21,16 @@ async function recentUse({ db, now }: MemberContext, request: RequestRecord) {
 	return new Map(rows.map(({ itemId, qty }) => [itemId, qty]));
 }
 
-export async function describeSupplyRequest(context: MemberContext, request: RequestRecord) {
-	const { db, actor } = context;
-	const lines = await selectLines(db, request.id)
+const selectDescribedLines = statement((db, { requestId }: Slots<{ requestId: string }>) =>
+	selectLines(db, requestId)
 		.innerJoin("supplyRequests as own", "own.requestId", "line.requestId")
 		.select(["own.reason", "own.pickupCode"])
-		.orderBy("line.position")
-		.execute();
+		.orderBy("line.position"),
+);
+
+export async function describeSupplyRequest(context: MemberContext, request: RequestRecord) {
+	const { db, actor } = context;
+	const lines = await selectDescribedLines(db, { requestId: request.id });
 	const { reason = "", pickupCode = null } = lines[0] ?? {};
 	const isDeciding = request.status === "submitted" && actsAs(actor, "approver");
 	const isCollecting = request.status === "approved" && actor.id === request.requesterId;

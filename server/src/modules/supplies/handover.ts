@@ -4,7 +4,9 @@ import { sql } from "kysely";
 import { invalid, type OrgContext } from "../../platform";
 import { followWithStep, type RequestRecord } from "../requests";
 import { moveStock } from "./ledger";
-import { type Line, lockLines, quantitiesWithin, updateLines } from "./lines";
+import { type Line, lockLines, quantitiesWithin, defineLineUpdate } from "./lines";
+
+const saveHandedLines = defineLineUpdate(sql`handed_qty = given.qty`);
 
 /** Each line's `qty` leaves the shelf, and the rest of what was set aside goes back in stock. */
 async function endPickup(
@@ -12,7 +14,7 @@ async function endPickup(
 	cause: { kind: "handover" | "release"; request: RequestRecord; note?: string | null },
 	lines: readonly Line[],
 ) {
-	await updateLines(context.db, cause.request.id, sql`handed_qty = given.qty`, lines);
+	await saveHandedLines(context.db, cause.request.id, lines);
 	await moveStock(
 		context,
 		cause,

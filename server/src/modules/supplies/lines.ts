@@ -1,9 +1,9 @@
 import { type ItemQuantity, mergeLines } from "@purser/contract";
 import { type RawBuilder, sql } from "kysely";
 
-import { invalid, type OrgDb } from "../../platform";
+import { invalid, type OrgDb, type Slots, statement, type ValueOrSlot } from "../../platform";
 
-export const selectLines = (db: OrgDb, requestId: string) =>
+export const selectLines = (db: OrgDb, requestId: ValueOrSlot<string>) =>
 	db
 		.selectFrom("supplyLines as line")
 		.innerJoin("supplyItems as item", "item.id", "line.itemId")
@@ -26,12 +26,13 @@ export const selectLines = (db: OrgDb, requestId: string) =>
 		)
 		.where("line.requestId", "=", requestId);
 
+const selectLinesForUpdate = statement((db, { requestId }: Slots<{ requestId: string }>) =>
+	selectLines(db, requestId).orderBy("item.id").forNoKeyUpdate("item"),
+);
+
 /** A request's lines in their own order. The items are locked in order of id, so none deadlock. */
 export async function lockLines(db: OrgDb, requestId: string) {
-	const lines = await selectLines(db, requestId)
-		.orderBy("item.id")
-		.forNoKeyUpdate("item")
-		.execute();
+	const lines = await selectLinesForUpdate(db, { requestId });
 	return lines.sort((one, other) => one.position - other.position);
 }
 
@@ -56,20 +57,30 @@ export function quantitiesWithin(
 	return new Map(merged.map(({ itemId, qty }) => [itemId, qty]));
 }
 
-/** Updates a request's lines at once. The assignments read each line's values from `given`. */
-export async function updateLines(
-	db: OrgDb,
-	requestId: string,
-	assignments: RawBuilder<unknown>,
-	given: readonly Pick<Line, "itemId" | "qty" | "unitCost">[],
-): Promise<void> {
-	await sql`
-		update supply_lines line set ${assignments}
-		from unnest(
-			${given.map((line) => line.itemId)}::uuid[],
-			${given.map((line) => line.qty)}::int[],
-			${given.map((line) => line.unitCost)}::numeric[]
-		) given (item_id, qty, unit_cost)
-		where line.request_id = ${requestId} and line.item_id = given.item_id
-	`.execute(db);
+interface LineValues {
+	requestId: string;
+	itemIds: string[];
+	quantities: number[];
+	unitCosts: (string | null)[];
+}
+
+/** Defines an update of several lines of a request. `assignments` read each line's values from `given`. */
+export function defineLineUpdate(assignments: RawBuilder<unknown>) {
+	const updateLines = statement(
+		(_db, { requestId, itemIds, quantities, unitCosts }: Slots<LineValues>) => sql`
+			update supply_lines line set ${assignments}
+			from unnest(${itemIds}::uuid[], ${quantities}::int[], ${unitCosts}::numeric[]) given (item_id, qty, unit_cost)
+			where line.request_id = ${requestId} and line.item_id = given.item_id`,
+	);
+	return (
+		db: OrgDb,
+		requestId: string,
+		lines: readonly Pick<Line, "itemId" | "qty" | "unitCost">[],
+	) =>
+		updateLines(db, {
+			requestId,
+			itemIds: lines.map((line) => line.itemId),
+			quantities: lines.map((line) => line.qty),
+			unitCosts: lines.map((line) => line.unitCost),
+		});
 }

@@ -1,17 +1,13 @@
 import { returnableQty, type StepBody } from "@purser/contract";
 import { sql } from "kysely";
 
-import { invalid, type OrgContext, type OrgDb } from "../../platform";
+import { invalid, type OrgContext } from "../../platform";
 import type { RequestRecord } from "../requests";
 import { moveStock } from "./ledger";
-import { type Line, lockLines, quantitiesWithin, updateLines } from "./lines";
+import { lockLines, quantitiesWithin, defineLineUpdate } from "./lines";
 
 /** A negative quantity takes a return back. */
-export const addToReturned = (
-	db: OrgDb,
-	requestId: string,
-	lines: readonly Pick<Line, "itemId" | "qty" | "unitCost">[],
-) => updateLines(db, requestId, sql`returned_qty = returned_qty + given.qty`, lines);
+export const addToReturned = defineLineUpdate(sql`returned_qty = returned_qty + given.qty`);
 
 export async function takeReturn(
 	context: OrgContext,

@@ -16,6 +16,7 @@ import {
 	paginate,
 	todayIn,
 } from "../../platform";
+import type { CallerScope } from "../requests";
 import { linkedRequestsOf } from "./links";
 
 const guestsOnHome = 3;
@@ -57,7 +58,7 @@ export async function describeVisit(
 }
 
 /** Written so that Mine can combine it with the requester's own index. */
-export const isHost = ({ actor }: MemberContext) =>
+export const isHost = ({ actor }: Pick<CallerScope, "actor">) =>
 	sql<boolean>`r.id = any (array(select request_id from visits where host_id = ${actor.id}))`;
 
 export function listMyVisits(context: MemberContext, query: QueryOf<Routes["listMyVisits"]>) {

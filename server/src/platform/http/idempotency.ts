@@ -5,6 +5,7 @@ import type { FastifyRequest } from "fastify";
 
 import type { OrgContext, System } from "../context";
 import { Refusal } from "../refusal";
+import { type Slots, statement } from "../statement";
 import type { FileContent } from "./handler";
 
 const maxKeyLength = 200;
@@ -15,6 +16,32 @@ interface Claim {
 	request: FastifyRequest;
 	file: FileContent | undefined;
 }
+
+interface KeyIdentity {
+	accountId: string;
+	key: string;
+	path: string;
+}
+
+const insertKey = statement(
+	(
+		db,
+		{ accountId, key, path, inputHash, now }: Slots<KeyIdentity & { inputHash: string; now: Date }>,
+	) =>
+		db
+			.insertInto("idempotencyKeys")
+			.values({ accountId, key, path, inputHash, createdAt: now })
+			.onConflict((existing) => existing.doNothing())
+			.returning("key"),
+);
+
+const storeResponse = statement(
+	(db, { accountId, key, path, responseJson }: Slots<KeyIdentity & { responseJson: string }>) =>
+		db
+			.updateTable("idempotencyKeys")
+			.set({ answer: responseJson })
+			.where((eb) => eb.and({ accountId, key, path })),
+);
 
 /**
  * Runs work once per Idempotency-Key. The key is claimed in the work's own transaction, so a repeat
@@ -36,13 +63,9 @@ export async function once<Result>(
 		.update(JSON.stringify([request.query, request.body]))
 		.update(file?.bytes ?? "")
 		.digest("base64url");
-	const claim = await db
-		.insertInto("idempotencyKeys")
-		.values({ ...identity, inputHash, createdAt: now })
-		.onConflict((existing) => existing.doNothing())
-		.executeTakeFirstOrThrow();
+	const insertedRows = await insertKey(db, { ...identity, inputHash, now });
 
-	if (!claim.numInsertedOrUpdatedRows) {
+	if (insertedRows.length === 0) {
 		const first = await db
 			.selectFrom("idempotencyKeys")
 			.select(["inputHash", (eb) => eb.cast<string>("answer", "text").as("answer")])
@@ -53,11 +76,7 @@ export async function once<Result>(
 	}
 
 	const answer = await work();
-	await db
-		.updateTable("idempotencyKeys")
-		.set({ answer: JSON.stringify(answer ?? null) })
-		.where((eb) => eb.and(identity))
-		.execute();
+	await storeResponse(db, { ...identity, responseJson: JSON.stringify(answer ?? null) });
 	return answer;
 }
 
