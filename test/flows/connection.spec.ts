@@ -80,14 +80,16 @@ test("only the open screen polls, every 10 seconds", async ({ server, openApp })
 	await button(page, "Supplies").click();
 	await expect(text(page, "No supplies yet")).toBeVisible();
 
-	const polled = [];
+	// The query string distinguishes the catalog's last request from the covered Requests tab's list.
+	const polledUrls = new Set();
 	page.on("request", (request) => {
-		if (request.headers()["if-none-match"]) polled.push(new URL(request.url()).pathname);
+		if (request.headers()["if-none-match"])
+			polledUrls.add(request.url().replace(server.apiUrl, ""));
 	});
 	for (let polls = 0; polls < 3; polls++) {
 		const answered = page.waitForResponse("**/supply-items");
 		await page.clock.runFor(10_000);
 		expect((await answered).status()).toBe(304);
 	}
-	expect(new Set(polled)).toEqual(new Set(["/supply-items"]));
+	expect(polledUrls).toEqual(new Set(["/supply-items", "/requests?view=mine&kind=supply&limit=1"]));
 });
