@@ -17,6 +17,7 @@ create table sessions (
 	expires_at timestamptz not null
 );
 create index on sessions (account_id);
+create index on sessions (expires_at);
 
 create table refresh_tokens (
 	hash text primary key,

@@ -76,3 +76,21 @@ test("the audience is mailed once, unless it is withdrawn first", async () => {
 	const mailed = server.mailbox.messages.filter(({ subject }) => subject === "Fire drill");
 	expect(mailed.map(({ to }) => to).sort()).toEqual([mei.address, daniel.address].sort());
 });
+
+test("saving without a change doesn't mark an announcement as edited", async () => {
+	const { admin } = await server.foundOrg();
+	const published = await publish(admin, []);
+	const saved = await admin.updateAnnouncement({ params: published, body: published });
+	expect(saved.editedAt).toBeNull();
+});
+
+test("an archived department can stay in an audience, but can't be added to one", async () => {
+	const { admin } = await server.foundOrg();
+	const sales = await admin.createDepartment({ body: { name: "Sales" } });
+	const params = await publish(admin, [sales.id]);
+	await admin.archiveDepartment({ params: sales });
+
+	const body = { title: "Corrected", body: "Use the west gate.", audience: [sales.id] };
+	expect((await admin.attempt.updateAnnouncement({ params, body })).status).toBe(200);
+	expect((await admin.attempt.publishAnnouncement({ body })).status).toBe(422);
+});

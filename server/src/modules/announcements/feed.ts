@@ -8,32 +8,50 @@ import {
 import { subDays } from "date-fns";
 import { sql } from "kysely";
 
-import { found, matchesSearch, type MemberContext, paginate } from "../../platform";
+import {
+	found,
+	matchesSearch,
+	type MemberContext,
+	type OrgDb,
+	paginate,
+	type Slots,
+	statement,
+} from "../../platform";
 import { reachOf } from "./reach";
 
 /** Older announcements keep their dot in the feed, but no longer ask for attention on Home. */
 const daysOnHome = 30;
 
-const isForCaller = ({ actor }: MemberContext) =>
-	sql<boolean>`in_audience(a.audience, ${actor.departmentId})`;
+interface Reader {
+	memberId: string;
+	departmentId: string | null;
+}
 
-const selectFeed = (context: MemberContext) =>
-	context.db
+const isInAudience = ({ departmentId }: Slots<Reader>) =>
+	sql<boolean>`in_audience(a.audience, ${departmentId})`;
+
+const selectAnnouncements = (db: OrgDb, reader: Slots<Reader>) =>
+	db
 		.selectFrom("announcements as a")
 		.innerJoin("members as author", "author.id", "a.authorId")
 		.leftJoin("announcementReceipts as receipt", (join) =>
 			join
 				.onRef("receipt.announcementId", "=", "a.id")
-				.on("receipt.memberId", "=", context.actor.id),
+				.on("receipt.memberId", "=", reader.memberId),
 		)
 		.select(["a.id", "a.title", "a.body", "a.audience", "a.publishedAt", "a.editedAt"])
 		.select(["a.authorId", "author.name as authorName"])
-		.select(sql<boolean>`${isForCaller(context)} and receipt.read_at is null`.as("unread"))
-		.select(
-			sql<boolean>`${isForCaller(context)} and receipt.delivered_at is null`.as("undelivered"),
-		)
-		.where("a.withdrawn", "is", false)
-		.$if(!actsAs(context.actor, "admin"), (all) => all.where(isForCaller(context)));
+		.select([
+			sql<boolean>`${isInAudience(reader)} and receipt.read_at is null`.as("unread"),
+			sql<boolean>`${isInAudience(reader)} and receipt.delivered_at is null`.as("undelivered"),
+		])
+		.where("a.withdrawn", "is", false);
+
+function selectFeed({ db, actor }: MemberContext) {
+	const reader = { memberId: sql.val(actor.id), departmentId: sql.val(actor.departmentId) };
+	const announcements = selectAnnouncements(db, reader);
+	return actsAs(actor, "admin") ? announcements : announcements.where(isInAudience(reader));
+}
 
 /** Writes nothing once they are delivered, so that a poll stays a read. */
 async function recordDelivery(
@@ -62,13 +80,12 @@ export async function findAnnouncement(context: MemberContext, id: string) {
 	return found(await selectFeed(context).where("a.id", "=", id).executeTakeFirst(), "announcement");
 }
 
-export const departmentsAmong = ({ db }: MemberContext, ids: string[]) =>
+export const selectDepartments = (db: OrgDb, ids: string[]) =>
 	db
 		.selectFrom("departments")
 		.select(["id", "name"])
 		.where(sql<boolean>`id = any (${ids})`)
-		.orderBy("search")
-		.execute();
+		.orderBy("search");
 
 export async function readAnnouncement(
 	context: MemberContext,
@@ -78,7 +95,7 @@ export async function readAnnouncement(
 	await recordDelivery(context, [announcement]);
 	return {
 		...announcement,
-		departments: await departmentsAmong(context, announcement.audience),
+		departments: await selectDepartments(context.db, announcement.audience).execute(),
 		...(actsAs(context.actor, "admin") && (await reachOf(context.db, announcement))),
 	};
 }
@@ -97,15 +114,24 @@ export async function markRead(context: MemberContext, id: string): Promise<Anno
 	return readAnnouncement(context, id);
 }
 
-export async function unreadOnHome(context: MemberContext): Promise<Home> {
-	const latest = await selectFeed(context)
-		.select(sql<number>`count(*) over ()`.as("total"))
-		.where(isForCaller(context))
+const selectLatestUnread = statement((db, slots: Slots<Reader & { publishedAfter: string }>) =>
+	selectAnnouncements(db, slots)
+		.select(sql<number>`count(*) over ()`.as("unreadCount"))
+		.where(isInAudience(slots))
 		.where("receipt.readAt", "is", null)
-		.where("a.publishedAt", ">", subDays(context.now, daysOnHome).toISOString())
+		.where("a.publishedAt", ">", slots.publishedAfter)
 		.orderBy("a.publishedAt", "desc")
-		.limit(1)
-		.execute();
-	await recordDelivery(context, latest);
-	return { unreadAnnouncements: latest[0]?.total ?? 0, latestAnnouncement: latest[0] ?? null };
+		.limit(1),
+);
+
+export async function readUnreadSummary(context: MemberContext): Promise<Home> {
+	const { db, actor, now } = context;
+	const [latest] = await selectLatestUnread(db, {
+		memberId: actor.id,
+		departmentId: actor.departmentId,
+		publishedAfter: subDays(now, daysOnHome).toISOString(),
+	});
+	if (!latest) return { unreadAnnouncements: 0, latestAnnouncement: null };
+	await recordDelivery(context, [latest]);
+	return { unreadAnnouncements: latest.unreadCount, latestAnnouncement: latest };
 }

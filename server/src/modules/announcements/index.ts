@@ -3,7 +3,7 @@ import "./tables";
 import { routes } from "@purser/contract";
 
 import { handle, type ServerModule } from "../../platform";
-import { findAnnouncement, listFeed, markRead, readAnnouncement, unreadOnHome } from "./feed";
+import { findAnnouncement, listFeed, markRead, readAnnouncement, readUnreadSummary } from "./feed";
 import { mailAnnouncement, publishingHandlers } from "./publishing";
 import { listNonReaders } from "./reach";
 
@@ -18,6 +18,6 @@ export const announcementsModule: ServerModule = {
 			listNonReaders(call.db, await findAnnouncement(call, call.params.id), call.query),
 		),
 	],
-	home: unreadOnHome,
+	home: readUnreadSummary,
 	tasks: { mailAnnouncement },
 };

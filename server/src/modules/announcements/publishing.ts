@@ -1,20 +1,15 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { routes } from "@purser/contract";
 
-import {
-	enqueue,
-	handle,
-	hasChanges,
-	inOrg,
-	invalid,
-	type MemberContext,
-	type System,
-} from "../../platform";
+import { enqueue, handle, inOrg, invalid, type OrgDb, type System } from "../../platform";
 import { notify } from "../notifications";
-import { departmentsAmong, findAnnouncement, readAnnouncement } from "./feed";
+import { findAnnouncement, readAnnouncement, selectDepartments } from "./feed";
 import { audienceOf } from "./reach";
 
-async function requireDepartments(context: MemberContext, audience: string[] = []) {
-	if ((await departmentsAmong(context, audience)).length !== new Set(audience).size) {
+async function requireDepartments(db: OrgDb, ids: string[]) {
+	const departments = await selectDepartments(db, ids).where("archived", "is", false).execute();
+	if (departments.length !== new Set(ids).size) {
 		throw invalid({ audience: "Choose from your own departments." });
 	}
 }
@@ -46,7 +41,7 @@ export function mailAnnouncement(
 export const publishingHandlers = [
 	handle(routes.publishAnnouncement, async (call) => {
 		const { db, org, actor, now, body } = call;
-		await requireDepartments(call, body.audience);
+		await requireDepartments(db, body.audience);
 		const { id } = await db
 			.insertInto("announcements")
 			.values({ ...body, authorId: actor.id, publishedAt: now })
@@ -57,9 +52,11 @@ export const publishingHandlers = [
 	}),
 	handle(routes.updateAnnouncement, async (call) => {
 		const { db, now, body } = call;
-		const { id } = await findAnnouncement(call, call.params.id);
-		await requireDepartments(call, body.audience);
-		if (hasChanges(body)) {
+		const { id, title, body: text, audience } = await findAnnouncement(call, call.params.id);
+		// A department that was archived after publishing may stay in the audience.
+		await requireDepartments(db, body.audience?.filter((added) => !audience.includes(added)) ?? []);
+		const current = { title, body: text, audience };
+		if (!isDeepStrictEqual({ ...current, ...body }, current)) {
 			await db
 				.updateTable("announcements")
 				.set({ ...body, editedAt: now })

@@ -1,7 +1,8 @@
 import type { Announcement, AnnouncementReach, QueryOf, Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { matchesSearch, type OrgDb, paginate } from "../../platform";
+import { type OrgDb, paginate } from "../../platform";
+import { buildMemberSearch } from "../people";
 
 type Addressed = Pick<Announcement, "id" | "audience">;
 
@@ -31,7 +32,7 @@ export async function reachOf(db: OrgDb, announcement: Addressed): Promise<Annou
 	};
 }
 
-export function listNonReaders(
+export async function listNonReaders(
 	db: OrgDb,
 	announcement: Addressed,
 	query: QueryOf<Routes["listAnnouncementNonReaders"]>,
@@ -41,6 +42,6 @@ export function listNonReaders(
 		.select(["m.id", "m.name", "d.name as departmentName"])
 		.select(sql<boolean>`receipt.delivered_at is not null`.as("delivered"))
 		.where("receipt.readAt", "is", null)
-		.where(matchesSearch("m.search", query.q));
+		.where(await buildMemberSearch(db, "m.search", query.q));
 	return paginate(nonReaders, query, ["m.search", "m.id"]);
 }

@@ -2,8 +2,8 @@ import { sql } from "kysely";
 
 import { type Account, inOrg, type OrgContext, type OrgDb, type System } from "../../platform";
 import { removeSignIn } from "../auth";
-import { takeAdminTurn } from "./admin-turn";
 import { logChange } from "./change-log";
+import { lockOrg } from "./lock-org";
 import { followMemberChange } from "./member-changes";
 import { readMember } from "./members";
 
@@ -37,7 +37,7 @@ async function eraseNameUnlessOwing(context: OrgContext, id: string) {
 /** Returns the addresses that the record had. */
 async function eraseMember(context: OrgContext, account: Account, id: string) {
 	const { db, modules } = context;
-	await takeAdminTurn(db);
+	await lockOrg(context);
 	const member = await readMember(db, id);
 	if (member.deleted) return [];
 

@@ -12,7 +12,7 @@ import {
 	paginate,
 } from "../../platform";
 import { logChange, valueChange } from "./change-log";
-import { takeAdminTurn } from "./admin-turn";
+import { lockOrg } from "./lock-org";
 
 const selectDepartments = (db: OrgDb) =>
 	db
@@ -74,7 +74,7 @@ export const departmentHandlers = [
 	handle(routes.getDepartment, ({ db, params }) => readDepartment(db, params.id)),
 	handle(routes.updateDepartment, async (call) => {
 		const { db, params, body } = call;
-		await takeAdminTurn(db);
+		await lockOrg(call);
 		const before = await readDepartment(db, params.id);
 		if (!hasChanges(body)) return before;
 		if (body.approverId !== before.approverId) await requireApprover(db, body.approverId);
@@ -94,7 +94,7 @@ export const departmentHandlers = [
 	}),
 	handle(routes.archiveDepartment, async (call) => {
 		const { db } = call;
-		await takeAdminTurn(db);
+		await lockOrg(call);
 		const { id, name, memberCount } = await readDepartment(db, call.params.id);
 		if (memberCount > 0) throw conflict("in_use", `${name} still has members. Move them first.`);
 		await db.updateTable("departments").set({ archived: true }).where("id", "=", id).execute();

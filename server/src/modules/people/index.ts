@@ -13,10 +13,11 @@ import { addMember, changeMember } from "./member-changes";
 import { memberImportHandler } from "./member-import";
 import { memberExportHandler } from "./member-sheet";
 import { listMembers, readMember } from "./members";
-import { setUpProgress } from "./set-up";
+import { readSetUpProgress } from "./set-up";
 import { settingsHandlers } from "./settings";
 
 export { logChange } from "./change-log";
+export { buildMemberSearch } from "./member-search";
 export { createOrg, inviteAdmin } from "./orgs";
 export { holdersOf } from "./role-holders";
 
@@ -38,7 +39,7 @@ export const peopleModule: ServerModule = {
 		),
 		handle(routes.deleteMe, ({ system, account }) => deleteAccount(system, account)),
 	],
-	home: setUpProgress,
+	home: readSetUpProgress,
 	sweeps: [sweepKeptNames],
 	constraints: {
 		department_name_taken: taken("name", "Another department has this name."),

@@ -5,15 +5,19 @@ import { sql } from "kysely";
 import { found, handle, paginate, randomCode } from "../../platform";
 import { listChange, logChange, type LogContext, valueChange } from "./change-log";
 import { requireDepartment } from "./departments";
+import { lockOrg } from "./lock-org";
 
 const codeLength = 12;
 
-/** Of the invite that a query calls `i`. */
-export const inviteStatus = (now: Date) => sql<Invite["status"]>`case
+/** A condition on `invites as i`. Its first two terms match the partial index `usable_invites`. */
+export const isInviteOpen = (now: Date) =>
+	sql<boolean>`(not i.revoked and (i.shared or i.uses = 0) and i.expires_at > ${now})`;
+
+const selectStatus = (now: Date) => sql<Invite["status"]>`case
+	when ${isInviteOpen(now)} then 'open'
 	when i.revoked then 'revoked'
 	when not i.shared and i.uses > 0 then 'used'
-	when i.expires_at <= ${now} then 'expired'
-	else 'open' end`;
+	else 'expired' end`;
 
 const selectInvites = ({ db, now }: LogContext) =>
 	db
@@ -32,7 +36,7 @@ const selectInvites = ({ db, now }: LogContext) =>
 		.select([
 			"d.name as departmentName",
 			"creator.name as createdByName",
-			inviteStatus(now).as("status"),
+			selectStatus(now).as("status"),
 			sql<string>`concat_ws('-', left(i.code, 4), substr(i.code, 5, 4), right(i.code, 4))`.as(
 				"code",
 			),
@@ -50,6 +54,7 @@ export async function createInvite(
 	{ validDays, ...input }: BodyOf<Routes["createInvite"]>,
 ): Promise<Invite> {
 	const { db, now, actor } = context;
+	await lockOrg(context);
 	await requireDepartment(db, input.departmentId);
 	const { id } = await db
 		.insertInto("invites")
@@ -79,7 +84,7 @@ export async function revokeOpenInvites(
 		.updateTable("invites as i")
 		.set({ revoked: true })
 		.where((eb) => eb.and(which))
-		.where(inviteStatus(context.now), "=", "open")
+		.where(isInviteOpen(context.now))
 		.returning("id")
 		.execute();
 	await logChange(
@@ -91,10 +96,10 @@ export async function revokeOpenInvites(
 export const inviteHandlers = [
 	handle(routes.listInvites, (call) => {
 		const { view } = call.query;
-		const all = selectInvites(call);
-		const matching = view
-			? all.where(inviteStatus(call.now), view === "open" ? "=" : "<>", "open")
-			: all;
+		const isOpen = isInviteOpen(call.now);
+		const matching = selectInvites(call)
+			.$if(view === "open", (invites) => invites.where(isOpen))
+			.$if(view === "past", (invites) => invites.where((eb) => eb.not(isOpen)));
 		return paginate(matching, call.query, ["i.createdAt", "i.id"], "desc");
 	}),
 	handle(routes.createInvite, (call) => createInvite(call, call.body)),

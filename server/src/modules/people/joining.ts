@@ -13,13 +13,14 @@ import {
 	tidyCode,
 } from "../../platform";
 import { listChange, logChange } from "./change-log";
-import { inviteStatus } from "./invites";
+import { isInviteOpen } from "./invites";
 import { readMember } from "./members";
 
 const joinTries: Budget = { name: "invite tried by", limit: 10, windowMinutes: 60 };
 
+/** Also shown to an admin who reactivates a member who has since joined elsewhere. */
 export const alreadyJoined = () =>
-	conflict("already_joined", "You already belong to an organisation.");
+	conflict("already_joined", "This account already belongs to an organisation.");
 
 const unusableInvite = () =>
 	invalid({ code: "This invite is wrong, used or expired. Ask your administrator for a new one." });
@@ -33,7 +34,7 @@ async function claimInvite({ db, now }: OrgContext, code: string) {
 		.updateTable("invites as i")
 		.set((eb) => ({ uses: eb("uses", "+", 1) }))
 		.where("code", "=", code)
-		.where(inviteStatus(now), "=", "open")
+		.where(isInviteOpen(now))
 		.returning(["id", "roles", "departmentId", "shared"])
 		.executeTakeFirst();
 	if (!invite) throw unusableInvite();

@@ -2,10 +2,10 @@ import type { BodyOf, FieldChange, Member, Routes } from "@purser/contract";
 
 import { conflict, hasChanges, invalid, type OrgContext, type OrgDb } from "../../platform";
 import { tidyPhone } from "../auth";
-import { takeAdminTurn } from "./admin-turn";
 import { listChange, logChange, valueChange } from "./change-log";
 import { requireDepartment } from "./departments";
 import { revokeOpenInvites } from "./invites";
+import { lockOrg } from "./lock-org";
 import { readMember } from "./members";
 import { holdersOf } from "./role-holders";
 
@@ -39,7 +39,7 @@ async function checked<Input extends MemberChanges>(db: OrgDb, input: Input): Pr
 
 export async function addMember(context: OrgContext, input: BodyOf<Routes["createMember"]>) {
 	const { db } = context;
-	await takeAdminTurn(db);
+	await lockOrg(context);
 	const { id } = await db
 		.insertInto("members")
 		.values(await checked(db, input))
@@ -73,7 +73,7 @@ export async function followMemberChange(context: OrgContext, before: Member): P
 
 export async function changeMember(context: OrgContext, id: string, changes: MemberChanges) {
 	const { db } = context;
-	await takeAdminTurn(db);
+	await lockOrg(context);
 	const before = await readMember(db, id);
 	if (!hasChanges(changes)) return before;
 	if (before.deleted)

@@ -5,8 +5,8 @@ import { sql } from "kysely";
 
 import { handle, type MemberContext, type OrgDb } from "../../platform";
 import { importSheet, type Verdict } from "../../platform/spreadsheets";
-import { takeAdminTurn } from "./admin-turn";
 import { type Change, logChange } from "./change-log";
+import { lockOrg } from "./lock-org";
 import { followMemberChange, memberDifferences, memberGrants } from "./member-changes";
 import { memberMatcher } from "./member-matching";
 import { fullNameIn, memberColumns, type MemberRow, spellRoles } from "./member-sheet";
@@ -115,7 +115,7 @@ export const memberImportHandler = handle(routes.importMembers, async (call) => 
 		columns: memberColumns,
 		identifiedBy: ["email", "phone"],
 		async plan(rows) {
-			if (!query.dryRun) await takeAdminTurn(db);
+			if (!query.dryRun) await lockOrg(call);
 			const match = memberMatcher(await allMembers(db));
 			const departments = await planDepartments(db, rows);
 			return (row) => {

@@ -1,7 +1,8 @@
-import { actsAs, type Member, type QueryOf, roles, type Routes } from "@purser/contract";
+import { actsAs, type Member, type QueryOf, type Role, roles, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { found, matchesSearch, type MemberContext, type OrgDb, paginate } from "../../platform";
+import { found, type MemberContext, type OrgDb, paginate } from "../../platform";
+import { buildMemberSearch } from "./member-search";
 
 const selectMembers = (db: OrgDb) =>
 	db
@@ -34,16 +35,22 @@ const statusConditions = {
 	any: sql<boolean>`true`,
 };
 
+function buildRoleCondition(role: Role = "employee") {
+	if (role === "employee") return sql<boolean>`true`;
+	const qualifyingRoles = roles.filter((candidate) => actsAs({ roles: [candidate] }, role));
+	// The first term matches the partial index `members_with_duties`.
+	return sql<boolean>`m.roles <> '{employee}' and m.roles && ${qualifyingRoles}`;
+}
+
 export async function listMembers(
 	{ db, actor }: MemberContext,
 	query: QueryOf<Routes["listMembers"]>,
 ) {
 	const isAdmin = actsAs(actor, "admin");
 	const { status = "any", inviteId } = isAdmin ? query : { status: "active" as const };
-	const fittingRoles = roles.filter((role) => actsAs({ roles: [role] }, query.role ?? "employee"));
 	const matching = selectMembers(db)
-		.where(matchesSearch(isAdmin ? "m.searchWithContacts" : "m.search", query.q))
-		.where(sql<boolean>`m.roles && ${fittingRoles}`)
+		.where(await buildMemberSearch(db, isAdmin ? "m.searchWithContacts" : "m.search", query.q))
+		.where(buildRoleCondition(query.role))
 		.where(statusConditions[status])
 		.where((eb) => eb.and({ "m.departmentId": query.departmentId, "m.inviteId": inviteId }));
 	const page = await paginate(matching, query, ["m.search", "m.id"]);

@@ -11,8 +11,8 @@ import {
 	type OrgDb,
 	paginate,
 } from "../../platform";
-import { takeAdminTurn } from "./admin-turn";
 import { listChange, logChange, valueChange } from "./change-log";
+import { lockOrg } from "./lock-org";
 
 /** PostgreSQL's list, since Node's knows cities only by their old names, such as Calcutta. */
 const timeZones = sql<{ id: string; utcOffset: string; search: string }>`(
@@ -48,7 +48,7 @@ async function requireTimeZone(db: OrgDb, name: string) {
 
 async function changeSettings(context: OrgContext, changes: BodyOf<Routes["updateOrg"]>) {
 	const { db } = context;
-	const before = await takeAdminTurn(db);
+	const before = await lockOrg(context);
 	if (!hasChanges(changes)) return before;
 	const { timeZone = before.timeZone, currency = before.currency } = changes;
 	if (timeZone !== before.timeZone) await requireTimeZone(db, timeZone);
