@@ -3,6 +3,7 @@ import { readFile } from "node:fs/promises";
 import { newAddress } from "@purser/dev/server/staff";
 
 import { button, expect, field, sheet, staffedOrg, tab, test, text } from "../support/browser";
+import { startSampleTrip } from "../support/driving";
 import { pick } from "../support/pickers";
 import { signInThroughScreens } from "../support/sign-in";
 import { chooseFile, exportAs } from "../support/spreadsheets";
@@ -139,15 +140,32 @@ test("a member deletes their account, and nothing of them stays on the phone", a
 	openApp,
 }) => {
 	const { admin, mei } = await staffedOrg(server);
-	const page = await openApp(mei, "/me");
+	const page = await openApp(mei, "/trips");
+	await startSampleTrip(page);
+	await page.goto("/me");
 	await button(page, "Delete account").click();
 	await button(sheet(page), "Delete account").click();
 	await expect(field(page, "Work email or phone")).toBeVisible();
 	await expect
 		.poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-		.not.toMatch(/Mei|refreshToken/);
+		.not.toMatch(/Mei|refreshToken|purser\.trip\//);
 	expect(await admin.getMember({ params: mei })).toMatchObject({
 		name: "Former member",
 		email: null,
 	});
+});
+
+test("a deactivated member's card id can be cleared without bringing them back", async ({
+	server,
+	openApp,
+}) => {
+	const { admin, hire } = await server.foundOrg();
+	const leaver = await hire({ name: "Ines Varga" });
+	await admin.updateMember({ params: leaver, body: { cardId: "00417", active: false } });
+	const page = await openApp(admin, `/admin/members/${leaver.id}`);
+	await button(page, "Edit member").click();
+	await field(page, "Card id").clear();
+	await button(page, "Save").click();
+	await expect(button(page, "Bring back")).toBeVisible();
+	expect(await admin.getMember({ params: leaver })).toMatchObject({ cardId: null, active: false });
 });

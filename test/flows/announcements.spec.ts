@@ -40,19 +40,25 @@ test("acceptance 11: one of a department of four opens an announcement, and the 
 	await expect(text(author, "No announcements yet")).toBeVisible();
 });
 
-test("an in-app message opens its record, and Me switches its kind", async ({
-	server,
-	openApp,
-}) => {
+test("an in-app message opens its record", async ({ server, openApp }) => {
 	const { mei, daniel, addItem, ask } = await staffedOrg(server);
 	const page = await openApp(daniel, "/me");
-	await text(page, "Notifications").click();
-	await page.getByRole("switch", { name: "Announcements" }).click();
-	await expect(page.getByRole("switch", { name: "Announcements" })).not.toBeChecked();
-	expect((await daniel.getNotificationSettings()).announcements).toBe(false);
+	await page.clock.install();
+	// The notifier reports only what is created after its first poll has finished.
+	await page.reload({ waitUntil: "networkidle" });
 
 	await ask(mei, [await addItem("Paper", 9), 1]);
+	await page.clock.fastForward(10_000);
 	await expect(text(page, "SUP-0001 needs you")).toBeVisible();
 	await button(page, "Open").click();
 	await expect(button(page, "Approve")).toBeVisible();
+});
+
+test("Me switches a topic off", async ({ server, openApp }) => {
+	const { admin } = await server.foundOrg();
+	const page = await openApp(admin, "/me");
+	await text(page, "Notifications").click();
+	await page.getByRole("switch", { name: "Announcements" }).click();
+	await expect(page.getByRole("switch", { name: "Announcements" })).not.toBeChecked();
+	expect((await admin.getNotificationSettings()).announcements).toBe(false);
 });

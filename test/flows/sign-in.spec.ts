@@ -1,4 +1,4 @@
-import { newAddress } from "@purser/dev/server/staff";
+import { callerWith, newAddress, signIn } from "@purser/dev/server/staff";
 
 import { button, expect, field, sheet, staffedOrg, tab, test, text } from "../support/browser";
 import { signInThroughScreens } from "../support/sign-in";
@@ -69,6 +69,16 @@ test("someone who is deactivated is shown out on their next call", async ({
 	await admin.deactivateMember({ params: mei });
 	await button(page, "Supplies").click();
 	await expect(text(page, "Ask your administrator for an invite")).toBeVisible();
+});
+
+test("someone without a membership deletes their account", async ({ server, openApp }) => {
+	const account = await signIn(server);
+	const page = await openApp(account);
+	await button(page, "Delete account").click();
+	await button(sheet(page), "Delete account").click();
+	await expect(field(page, "Work email or phone")).toBeVisible();
+	const otherSession = callerWith(server, account.tokens().accessToken);
+	expect((await otherSession.attempt.getMe()).status).toBe(401);
 });
 
 test("a wide window shows the app beside the mailbox", async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import { signIn } from "@purser/dev/server/staff";
 
-import { button, expect, field, tab, text } from "../support/browser";
+import { button, expect, field, text } from "../support/browser";
 import { capture, test } from "./camera";
 
 test("signing in and joining", async ({ server, openApp }) => {
@@ -14,12 +14,27 @@ test("signing in and joining", async ({ server, openApp }) => {
 	const joining = await openApp(await signIn(server, "robin@example.com"));
 	await expect(field(joining, "Invite code")).toBeVisible();
 	await capture(joining, "start-join");
+	await button(joining, "Delete account").click();
+	await capture(joining, "start-join-delete-account");
 });
 
-test("Home and Me", async ({ people, openApp }) => {
-	const page = await openApp(people.mei);
-	await expect(text(page, "Ready for pickup")).toBeVisible();
-	await capture(page, "start-home");
-	await tab(page, "Me").click();
-	await capture(page, "start-me");
+test("Home for each role", async ({ people, openApp }) => {
+	for (const name of ["mei", "daniel", "tomas", "priya", "kofi", "elena", "omar", "alex"]) {
+		const page = await openApp(people[name]);
+		await expect(text(page, "Services")).toBeVisible();
+		await expect(text(page, "Checking what needs you")).toBeHidden();
+		await capture(page, `home-${name}`);
+		await page.close();
+	}
+});
+
+test("Me", async ({ people, openApp }) => {
+	const page = await openApp(people.daniel, "/me");
+	await expect(text(page, "Daniel Okafor")).toBeVisible();
+	await capture(page, "me");
+	await button(page, "Sign out").click();
+	await capture(page, "me-sign-out");
+	await button(page, "Back").click();
+	await button(page, "Delete account").click();
+	await capture(page, "me-delete-account");
 });

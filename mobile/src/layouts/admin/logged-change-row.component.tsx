@@ -4,12 +4,19 @@ import { t } from "i18next";
 import type { IconName } from "../../app/app-icons-pack";
 import { Row, Text } from "../../components";
 import { formatMoment, joinParts } from "../../locales/format";
+import { useOpen } from "../../navigation/stack-params";
 
 const icons: Record<LoggedChange["subject"], IconName> = {
 	org: "cog-outline",
 	member: "account-outline",
 	department: "sitemap-outline",
 	invite: "ticket-confirmation-outline",
+};
+
+/** Departments are left out, because an archived one has no screen. */
+const subjectScreens: Partial<Record<LoggedChange["subject"], "Member" | "MemberInvite">> = {
+	member: "Member",
+	invite: "MemberInvite",
 };
 
 /** A server newer than the app may log what the app has no word for. */
@@ -29,10 +36,13 @@ function describe({ field: name, from, to, ...lists }: FieldChange): string[] {
 }
 
 export function LoggedChangeRow({ change }: { change: LoggedChange }) {
-	const { subject, subjectName, action, fields, actorName, at } = change;
+	const { subject, subjectId, subjectName, action, fields, actorName, at } = change;
+	const open = useOpen();
+	const screen = subjectScreens[subject];
 	return (
 		<Row
 			icon={icons[subject]}
+			onPress={screen && subjectId ? () => open([screen, { id: subjectId }]) : undefined}
 			title={t(`admin:changeLog.actions.${action}`, {
 				subject: subjectName ?? t(`admin:changeLog.subjects.${subject}`),
 			})}

@@ -27,7 +27,7 @@ export function TileGrid({ title, tiles, home }: TileGridProps) {
 
 	return (
 		<Section title={title}>
-			<View style={styles.grid}>
+			<View role="group" aria-label={title} style={styles.grid}>
 				{tiles.map((tile) => {
 					const label = tile.label();
 					const count = (home && tile.count?.(home)) ?? 0;
@@ -60,7 +60,8 @@ export function TileGrid({ title, tiles, home }: TileGridProps) {
 
 const themedStyles = StyleService.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", margin: -5 },
-	cell: { width: "50%", padding: 5 },
+	// `flexGrow` widens the last tile of an odd number to the whole row.
+	cell: { width: "50%", flexGrow: 1, padding: 5 },
 	tile: {
 		...cardSurface,
 		flexGrow: 1,

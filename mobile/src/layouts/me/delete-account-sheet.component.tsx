@@ -3,20 +3,27 @@ import { useTranslation } from "react-i18next";
 
 import { FormSheet, Row, RowCard, showDone, useRouteForm } from "../../components";
 import { useServices } from "../../services/services-context";
+import { useAppSelector } from "../../store/store";
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
 	const { t } = useTranslation("me", { keyPrefix: "deletion" });
-	const { client } = useServices();
+	const { client, tracking } = useServices();
+	// Undefined on the Join screen, which offers this sheet too.
+	const memberId = useAppSelector((state) => state.session.me?.member?.id);
 	const form = useRouteForm(routes.deleteMe, {
-		onDone() {
-			showDone(t("done"));
-			return client.endSession();
+		async onDone() {
+			try {
+				if (memberId) await tracking.discardAllOf(memberId);
+			} finally {
+				showDone(t("done"));
+				await client.endSession();
+			}
 		},
 	});
 	return (
 		<FormSheet
 			title={t("title")}
-			text={t("text")}
+			text={t(memberId ? "text" : "textWithoutMembership")}
 			form={form}
 			submitLabel={t("open")}
 			danger

@@ -1,10 +1,13 @@
 import type { RequestSummary } from "@purser/contract";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Inline, Row, Text } from "../../components";
-import { formatAgo, formatMoment, joinParts } from "../../locales/format";
+import { formatAgo, joinParts } from "../../locales/format";
+import { formatWhen } from "../../locales/format-schedule";
 import { useOpen } from "../../navigation/stack-params";
+import { useMembership } from "../../store/session";
 import { StatusChip } from "./status-chip.component";
 import { useRequestView } from "./use-request-view";
 
@@ -23,9 +26,12 @@ export const RequestRow = memo(function RequestRow({
 	checked,
 	onPress,
 }: RequestRowProps) {
+	const { t } = useTranslation("requests");
 	const view = useRequestView(request.kind);
 	const open = useOpen();
-	const when = request.startsAt ? formatMoment(request.startsAt) : formatAgo(request.createdAt);
+	const isOwnRequest = request.requesterId === useMembership().member.id;
+	const requester = t("requester", { context: request.kind, name: request.requesterName });
+	const when = request.startsAt ? formatWhen(request.startsAt) : formatAgo(request.createdAt);
 	return (
 		<Row
 			icon={view.icon}
@@ -34,7 +40,7 @@ export const RequestRow = memo(function RequestRow({
 			onPress={onPress ?? (() => open(["Request", { id: request.id }]))}
 			subtitle={
 				<View style={styles.lines}>
-					<Text variant="caption">{joinParts(request.requesterName, when)}</Text>
+					<Text variant="caption">{joinParts(!isOwnRequest && requester, when)}</Text>
 					<Inline>
 						<StatusChip request={request} />
 						<Text variant="caption">{request.number}</Text>

@@ -1,8 +1,9 @@
 import { type RequestBase, routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { FormSheet, TextField, useRouteForm } from "../../components";
+import { FormSheet, useRouteForm } from "../../components";
 import { firstNameOf } from "../../locales/format";
+import { ReasonSheet } from "./reason-sheet.component";
 import { useShowRequest } from "./use-show-request";
 
 export interface StepSheetProps<Request = RequestBase> {
@@ -12,27 +13,15 @@ export interface StepSheetProps<Request = RequestBase> {
 
 export function RejectSheet({ request, onClose }: StepSheetProps) {
 	const { t } = useTranslation("requests");
-	const form = useRouteForm(routes.rejectRequest, {
-		params: { id: request.id },
-		defaults: { reason: "" },
-		onDone: useShowRequest(onClose),
-	});
 	return (
-		<FormSheet
+		<ReasonSheet
+			route={routes.rejectRequest}
+			requestId={request.id}
 			title={t("reject.title", { number: request.number })}
-			form={form}
+			hint={t("reject.hint", { name: firstNameOf(request.requesterName) })}
 			submitLabel={t("reject.button")}
-			danger
 			onClose={onClose}
-		>
-			<TextField
-				form={form}
-				name="reason"
-				label={t("reject.reason")}
-				hint={t("reject.hint", { name: firstNameOf(request.requesterName) })}
-				multiline
-			/>
-		</FormSheet>
+		/>
 	);
 }
 

@@ -15,6 +15,7 @@ export const me = {
 		open: "Delete account",
 		title: "Delete your account?",
 		text: "You leave your organisation and are signed out on every phone. This can't be undone.",
+		textWithoutMembership: "You are signed out on every phone. This can't be undone.",
 		goes: "Removed",
 		goesHint: "Your sign-in, contact details and the routes of your trips.",
 		stays: "Kept without your name",

@@ -5,7 +5,7 @@ import type { Area } from "../../app/area";
 import { ChangeLogScene } from "./change-log.component";
 import { ConsoleScene } from "./console.component";
 import { EditDepartmentScene, NewDepartmentScene } from "./department-form.component";
-import { DepartmentsScene } from "./departments.component";
+import { DepartmentMembersScene, DepartmentsScene } from "./departments.component";
 import { InviteScene } from "./invite.component";
 import { NewInviteScene } from "./invite-form.component";
 import { InvitesScene, InviteUsesScene } from "./invites.component";
@@ -32,6 +32,7 @@ declare module "../../navigation/stack-params" {
 		Departments: undefined;
 		NewDepartment: undefined;
 		EditDepartment: { id: string };
+		DepartmentMembers: { id: string };
 	}
 }
 
@@ -52,6 +53,7 @@ export const adminArea: Area = {
 		Departments: { component: DepartmentsScene, path: "admin/departments" },
 		NewDepartment: { component: NewDepartmentScene, path: "admin/departments/new" },
 		EditDepartment: { component: EditDepartmentScene, path: "admin/departments/:id" },
+		DepartmentMembers: { component: DepartmentMembersScene, path: "admin/departments/:id/members" },
 	},
 	tiles: [
 		{

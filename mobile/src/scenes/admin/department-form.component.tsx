@@ -7,15 +7,18 @@ import {
 	Loaded,
 	Notice,
 	RecordField,
+	Row,
+	RowCard,
 	TextField,
 	useRecordForm,
 } from "../../components";
 import { RecordFormScreen, useLeaveWith } from "../../components/records";
-import type { SceneProps } from "../../navigation/stack-params";
+import { type SceneProps, useOpen } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 
 function DepartmentForm({ department }: { department?: Department }) {
 	const { t } = useTranslation(["admin", "common"]);
+	const open = useOpen();
 	const leaveWith = useLeaveWith();
 	const form = useRecordForm(
 		{ create: routes.createDepartment, update: routes.updateDepartment },
@@ -60,6 +63,16 @@ function DepartmentForm({ department }: { department?: Department }) {
 					title={t("departments.approverAway")}
 					text={t("departments.approverAwayHint", { name: department.approverName })}
 				/>
+			)}
+			{department && (
+				<RowCard>
+					<Row
+						icon="account-multiple-outline"
+						title={t("departments.members", { count: department.memberCount })}
+						subtitle={t("departments.memberListHint")}
+						onPress={() => open(["DepartmentMembers", { id: department.id }])}
+					/>
+				</RowCard>
 			)}
 		</RecordFormScreen>
 	);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Row } from "../../components";
 import { RecordListScreen } from "../../components/records";
+import { MemberList } from "../../layouts/admin/member-list.component";
 import { joinParts } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
 
@@ -26,6 +27,17 @@ export function DepartmentsScene({ navigation }: SceneProps<"Departments">) {
 					onPress={() => navigation.navigate("EditDepartment", { id })}
 				/>
 			)}
+		/>
+	);
+}
+
+export function DepartmentMembersScene({ route }: SceneProps<"DepartmentMembers">) {
+	const { t } = useTranslation("admin", { keyPrefix: "departments" });
+	return (
+		<MemberList
+			title={t("memberList")}
+			filter={{ departmentId: route.params.id, status: "active" }}
+			empty={{ title: t("noMembers"), text: t("noMembersHint") }}
 		/>
 	);
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Row, TopTabs } from "../../components";
 import { RecordListScreen } from "../../components/records";
 import { InviteChip, inviteIcon } from "../../layouts/admin/invite-chip.component";
-import { MemberRow } from "../../layouts/admin/member-row.component";
+import { MemberList } from "../../layouts/admin/member-list.component";
 import { roleNames } from "../../layouts/admin/role-names";
 import { formatDay, joinParts } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
@@ -59,18 +59,10 @@ export function InvitesScene({ navigation }: SceneProps<"Invites">) {
 export function InviteUsesScene({ route }: SceneProps<"InviteUses">) {
 	const { t } = useTranslation("admin");
 	return (
-		<RecordListScreen
+		<MemberList
 			title={t("invites.joined")}
-			route={routes.listMembers}
-			address={{ query: { inviteId: route.params.id } }}
-			searchLabel={t("members.search")}
-			create={false}
-			empty={{
-				icon: "account-multiple-outline",
-				title: t("invites.nobodyJoined"),
-				text: t("invites.nobodyJoinedHint"),
-			}}
-			renderItem={(member) => <MemberRow member={member} />}
+			filter={{ inviteId: route.params.id }}
+			empty={{ title: t("invites.nobodyJoined"), text: t("invites.nobodyJoinedHint") }}
 		/>
 	);
 }

@@ -43,7 +43,13 @@ export function MemberScene({ route: { params }, navigation }: SceneProps<"Membe
 		onDone: ({ name }) => showDone(t("reactivated", { name })),
 	});
 
-	const footerFor = ({ active, deleted }: Member) =>
+	// Deactivated members stay editable, so that their card id or address can go to someone else.
+	const editButton = {
+		needsServer: true,
+		label: t("edit"),
+		onPress: () => navigation.navigate("EditMember", params),
+	};
+	const renderFooter = ({ active, deleted }: Member) =>
 		active ? (
 			<ButtonRow>
 				<Button
@@ -53,26 +59,25 @@ export function MemberScene({ route: { params }, navigation }: SceneProps<"Membe
 					label={t("deactivate")}
 					onPress={() => setDeactivating(true)}
 				/>
-				<Button
-					needsServer
-					label={t("edit")}
-					onPress={() => navigation.navigate("EditMember", params)}
-				/>
+				<Button {...editButton} />
 			</ButtonRow>
 		) : (
 			!deleted && (
-				<Button
-					label={t("reactivate")}
-					action={reactivate}
-					onPress={() => reactivate.run({ params, body: { active: true } })}
-				/>
+				<ButtonRow>
+					<Button look="outline" {...editButton} />
+					<Button
+						label={t("reactivate")}
+						action={reactivate}
+						onPress={() => reactivate.run({ params, body: { active: true } })}
+					/>
+				</ButtonRow>
 			)
 		);
 
 	return (
 		<Loaded query={query} title={t("one")}>
 			{(member) => (
-				<ScrollScreen title={t("one")} query={query} footer={footerFor(member)}>
+				<ScrollScreen title={t("one")} query={query} footer={renderFooter(member)}>
 					<ProfileCard member={member} />
 					<Standing member={member} />
 					<ProfileDetails member={member}>

@@ -1,31 +1,21 @@
 import { type AnnouncementDetail, routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import {
-	Card,
-	FormScreen,
-	Loaded,
-	RecordField,
-	showDone,
-	TextField,
-	useRecordForm,
-} from "../../components";
-import { type SceneProps, useStackNavigation } from "../../navigation/stack-params";
+import { Card, FormScreen, Loaded, RecordField, TextField, useRecordForm } from "../../components";
+import { useLeaveWith } from "../../components/records";
+import type { SceneProps } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 
 function AnnouncementForm({ announcement }: { announcement?: AnnouncementDetail }) {
 	const { t } = useTranslation(["announcements", "common"]);
-	const navigation = useStackNavigation();
+	const leaveWith = useLeaveWith();
 	const { id, title = "", body = "", audience = [], departments } = announcement ?? {};
 	const form = useRecordForm(
 		{ create: routes.publishAnnouncement, update: routes.updateAnnouncement },
 		{
 			id,
 			defaults: { title, body, audience },
-			onDone() {
-				showDone(t(id ? "form.saved" : "form.published"));
-				navigation.goBack();
-			},
+			onDone: () => leaveWith(t(id ? "form.saved" : "form.published")),
 		},
 	);
 

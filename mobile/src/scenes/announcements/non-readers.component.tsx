@@ -1,18 +1,19 @@
 import { routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { Avatar, Chip, ListScreen, Row, useSearch } from "../../components";
+import { Avatar, Chip, Row } from "../../components";
+import { RecordListScreen } from "../../components/records";
 import type { SceneProps } from "../../navigation/stack-params";
-import { useList } from "../../store/queries";
 
 export function NonReadersScene({ route: { params } }: SceneProps<"AnnouncementNonReaders">) {
 	const { t } = useTranslation("announcements");
-	const search = useSearch(t("reach.search"));
 	return (
-		<ListScreen
+		<RecordListScreen
 			title={t("reach.nonReaders")}
-			search={search}
-			list={useList(routes.listAnnouncementNonReaders, { params, query: { q: search.q } })}
+			route={routes.listAnnouncementNonReaders}
+			address={{ params }}
+			searchLabel={t("reach.search")}
+			create={false}
 			renderItem={({ name, departmentName, delivered }) => (
 				<Row
 					leading={<Avatar name={name} />}

@@ -3,16 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import type { IconName } from "../../app/app-icons-pack";
 import { Loaded, RowCard, ScrollScreen, SwitchRow, Text } from "../../components";
+import { todoRoles } from "../../layouts/requests/todo-roles";
 import { recordArrived, useRecord } from "../../store/queries";
 import { type Audience, isFor, useMembership } from "../../store/session";
 import { useAppDispatch } from "../../store/store";
 import { useAction } from "../../store/use-action";
 
 const topics: Record<NotificationTopic, Audience & { icon: IconName }> = {
-	needsYou: {
-		icon: "clipboard-check-outline",
-		roles: ["approver", "storekeeper", "dispatcher", "driver", "service"],
-	},
+	needsYou: { icon: "clipboard-check-outline", roles: [...todoRoles, "driver"] },
 	yourRequests: { icon: "clipboard-text-outline" },
 	lowStock: { icon: "package-variant", module: "supplies", roles: ["storekeeper"] },
 	announcements: { icon: "bullhorn-outline", module: "announcements" },

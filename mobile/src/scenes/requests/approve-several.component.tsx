@@ -1,4 +1,4 @@
-import { type RequestSummary, routes } from "@purser/contract";
+import { routes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,10 +19,7 @@ import { isPassing } from "../../services/api/failure";
 import { useList } from "../../store/queries";
 import { type Outcome, useApproveEach } from "./use-approve-each";
 
-interface Batch {
-	run: (requests: readonly RequestSummary[]) => Promise<void>;
-	busy: boolean;
-}
+type Batch = Omit<ReturnType<typeof useApproveEach>, "outcomes">;
 
 function Selection({ batch }: { batch: Batch }) {
 	const { t } = useTranslation("requests");
@@ -97,14 +94,21 @@ function Outcomes({ batch, outcomes }: { batch: Batch; outcomes: Outcome[] }) {
 				</ButtonRow>
 			}
 		>
-			<Notice
-				tone={failures.length > 0 ? "waiting" : "done"}
-				title={t("several.outcome", {
-					approved: outcomes.length - failures.length,
-					total: outcomes.length,
-				})}
-				text={failures.length > 0 ? t("several.openTheRest") : undefined}
-			/>
+			{batch.busy ? (
+				<Notice
+					tone="info"
+					title={t("several.progress", { number: outcomes.length, total: batch.requestCount })}
+				/>
+			) : (
+				<Notice
+					tone={failures.length > 0 ? "waiting" : "done"}
+					title={t("several.outcome", {
+						approved: outcomes.length - failures.length,
+						total: batch.requestCount,
+					})}
+					text={failures.length > 0 ? t("several.openTheRest") : undefined}
+				/>
+			)}
 			<RowCard>
 				{outcomes.map(({ request, failure }) => (
 					<RequestRow

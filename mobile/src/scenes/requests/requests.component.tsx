@@ -1,10 +1,11 @@
-import { routes } from "@purser/contract";
+import { actsAs, routes } from "@purser/contract";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListScreen, TopTabs, useSearch } from "../../components";
 import { RequestRow } from "../../layouts/requests/request-row.component";
+import { todoRoles } from "../../layouts/requests/todo-roles";
 import { useApprovableTogether } from "../../layouts/requests/use-request-view";
 import { type TabParamList, useOpen } from "../../navigation/stack-params";
 import { useList, useRecord } from "../../store/queries";
@@ -15,8 +16,8 @@ export function RequestsScene({
 	navigation,
 }: BottomTabScreenProps<TabParamList, "Requests">) {
 	const { t } = useTranslation("requests");
-	const hasDuties = useMembership().member.roles.length > 1;
-	const view = route.params?.view ?? (hasDuties ? "todo" : "mine");
+	const defaultView = actsAs(useMembership().member, ...todoRoles) ? "todo" : "mine";
+	const view = route.params?.view ?? defaultView;
 
 	const search = useSearch(t("searchBy"));
 	const [searching, setSearching] = useState(false);

@@ -19,6 +19,7 @@ export function useApproveEach() {
 	const [batchKey] = useState(randomUUID);
 	const [outcomes, setOutcomes] = useState<Outcome[]>();
 	const [busy, setBusy] = useState(false);
+	const [requestCount, setRequestCount] = useState(0);
 
 	const approve = (request: RequestSummary): Promise<Outcome> =>
 		client.call(routes.approveRequest, { params: { id: request.id } }, batchKey).then(
@@ -29,6 +30,7 @@ export function useApproveEach() {
 	/** Safe to run again: a request that was approved gives its first answer. */
 	async function run(requests: readonly RequestSummary[]) {
 		setBusy(true);
+		setRequestCount(requests.length);
 		const finished: Outcome[] = [];
 		for (const request of [...requests].sort(
 			(one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt),
@@ -40,5 +42,5 @@ export function useApproveEach() {
 		dispatch(serverDataChanged());
 	}
 
-	return { run, busy, outcomes };
+	return { run, busy, requestCount, outcomes };
 }
