@@ -78,6 +78,7 @@ test("an employee requests, an approver approves fewer, and the storekeeper hand
 	await approver.goBack();
 	await expect(text(approver, "Nothing to do")).toBeVisible();
 
+	await employee.reload();
 	await expect(text(employee, "3 of 4 approved")).toBeVisible();
 
 	const storekeeper = await openApp(tomas, "/requests");
@@ -90,6 +91,16 @@ test("an employee requests, an approver approves fewer, and the storekeeper hand
 	await expect(text(employee, "ream · 17 in stock")).toBeVisible();
 	await expect(text(employee, "box · 7 in stock")).toBeVisible();
 	await expect(button(employee, /^Review request/)).toBeHidden();
+});
+
+test("a typed 0 strikes a line while its input still has focus", async ({ server, openApp }) => {
+	const { mei, daniel, addItem, ask } = await staffedOrg(server);
+	const params = await ask(mei, [await addItem("Paper", 9), 4], [await addItem("Toner", 9), 2]);
+	const page = await openApp(daniel, `/requests/${params.id}`);
+	await field(page, "Quantity of Toner").fill("0");
+	// Unlike click(), this doesn't blur the input, and neither does a tap on a phone.
+	await button(page, /^Approve/).dispatchEvent("click");
+	await expect(text(page, "0 of 2 approved")).toBeVisible();
 });
 
 test("an approver sees that stock has dropped and rejects, and a requester cancels", async ({

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, TextInput, View } from "react-native";
 
-import { color, fonts, radius, touchTarget } from "../../app/app-theme";
+import { color, fonts, radius, touchTarget, useColors } from "../../app/app-theme";
 import { Icon } from "../basics/icon.component";
 import { Touchable } from "../basics/touchable.component";
 import { inputText } from "./field-frame.component";
@@ -44,24 +44,31 @@ interface StepperProps {
 	min?: number;
 	/** Stops the plus button. A larger number can still be typed, so the caller must say what's wrong. */
 	max?: number;
+	/** Set where 0 unmounts the stepper: a typed 0 is ignored, and only the minus button reaches it. */
+	removesAtZero?: boolean;
 }
 
-export function Stepper({ name, value, onChange, min = 0, max = Infinity }: StepperProps) {
+/**
+ * Reports each keystroke, because tapping a button doesn't blur the input on a phone. While the
+ * input is cleared, its placeholder shows the value that still applies.
+ */
+export function Stepper(props: StepperProps) {
+	const { name, value, onChange, min = 0, max = Infinity, removesAtZero = false } = props;
 	const { t } = useTranslation();
 	const styles = useStyleSheet(themedStyles);
-	// An empty box or a 0 is on the way to another number, so it counts only once the box is left.
-	const [unfinished, setUnfinished] = useState<string>();
-	const shown = unfinished ?? String(value);
+	const colors = useColors();
+	const [isCleared, setIsCleared] = useState(false);
+	const acceptsTypedZero = min === 0 && !removesAtZero;
 
-	function change(next: number) {
-		setUnfinished(undefined);
-		onChange(next);
+	function changeValue(nextValue: number) {
+		setIsCleared(false);
+		onChange(nextValue);
 	}
 
-	function type(text: string) {
+	function changeText(text: string) {
 		if (!/^\d*$/.test(text)) return;
-		if (Number(text) > 0) change(Number(text));
-		else setUnfinished(text);
+		if (text === "" || (Number(text) === 0 && !acceptsTypedZero)) setIsCleared(true);
+		else changeValue(Number(text));
 	}
 
 	return (
@@ -70,7 +77,7 @@ export function Stepper({ name, value, onChange, min = 0, max = Infinity }: Step
 				sign="minus"
 				label={t("fewer", { name })}
 				disabled={value <= min}
-				onPress={() => change(value - 1)}
+				onPress={() => changeValue(Math.max(min, Math.min(value - 1, max)))}
 			/>
 			<TextInput
 				aria-label={t("quantityOf", { name })}
@@ -79,18 +86,25 @@ export function Stepper({ name, value, onChange, min = 0, max = Infinity }: Step
 				maxLength={9}
 				style={[
 					styles.input,
-					{ width: Math.max(touchTarget, (shown.length * 9 + 8) * PixelRatio.getFontScale()) },
+					{
+						width: Math.max(
+							touchTarget,
+							(String(value).length * 9 + 8) * PixelRatio.getFontScale(),
+						),
+					},
 				]}
-				value={shown}
-				onChangeText={type}
-				onBlur={() => (unfinished ? change(min) : setUnfinished(undefined))}
+				value={isCleared ? "" : String(value)}
+				placeholder={String(value)}
+				placeholderTextColor={colors.hint}
+				onChangeText={changeText}
+				onBlur={() => setIsCleared(false)}
 			/>
 			<StepButton
 				sign="plus"
 				solid
 				label={t("more", { name })}
 				disabled={value >= max}
-				onPress={() => change(value + 1)}
+				onPress={() => changeValue(value + 1)}
 			/>
 		</View>
 	);

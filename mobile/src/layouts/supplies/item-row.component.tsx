@@ -77,7 +77,16 @@ export function QuantityControl({ item, qty, onChange, full }: ItemRowProps) {
 			/>
 		);
 	}
-	return <Stepper key={item.id} name={name} value={qty} max={item.stock} onChange={onChange} />;
+	return (
+		<Stepper
+			key={item.id}
+			name={name}
+			value={qty}
+			max={item.stock}
+			removesAtZero
+			onChange={onChange}
+		/>
+	);
 }
 
 export function ItemRow(props: ItemRowProps) {
