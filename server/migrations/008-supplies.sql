@@ -21,6 +21,10 @@ create table supply_items (
 	search text collate "C" generated always as (fold(name || '  ' || code || coalesce(' ' || barcode, ''))) stored,
 	-- A column, because row-level security won't use an index on lower(code).
 	code_key text collate "C" generated always as (lower(code collate "und-x-icu")) stored,
+	-- U+FFFF sorts after all text, which puts items without a shelf last.
+	shelf_key text collate shelf_order generated always as (coalesce(shelf, chr(65535)) || ' ' || name) stored,
+	-- A column, because an index predicate on stock would rule out heap-only updates for every approval.
+	is_low boolean generated always as (stock <= reorder_level and not archived) stored,
 	primary key (org_id, id),
 	constraint shelf_within_limit check (stock + awaiting_pickup <= 1000000000)
 ) with (fillfactor = 80);
@@ -30,6 +34,9 @@ create index on supply_items (org_id, search, id) where not archived;
 create index on supply_items using gin (search gin_trgm_ops) where not archived;
 -- With the default 100 histogram buckets, a rare word looks common and the trigram index is skipped.
 alter table supply_items alter search set statistics 1000;
+create index on supply_items (org_id, shelf_key, id) where not archived;
+create index on supply_items (org_id, search, id) where archived;
+create index on supply_items (org_id) where is_low;
 call isolate('supply_items');
 
 -- Skips numbers that someone has already typed in as a code.

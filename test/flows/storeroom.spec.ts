@@ -57,8 +57,8 @@ test("a count includes what awaits pickup, and starts over when the shelf has mo
 	const approved = async (qty) => daniel.approveRequest({ params: await ask(mei, [gloves, qty]) });
 	const [collected] = [await approved(2), await approved(4)];
 	const page = await openApp(tomas, "/storeroom");
-	await text(page, "Count an item").click();
-	await text(sheet(page), "Gloves").click();
+	await text(page, "Count the shelves").click();
+	await text(page, "Gloves").click();
 	await field(page, "Counted on the shelf").fill("15");
 	await field(page, "Reason").fill("One box damaged");
 
@@ -140,6 +140,61 @@ test("a delivery is put together by name and by barcode, and a mistake is revers
 	await button(sheet(page), "Reverse entry").click();
 	await expect(text(page, "Reversed")).toBeVisible();
 	await expect(page.getByRole("group", { name: "In stock: 1", exact: true })).toBeVisible();
+});
+
+test("a stocktake returns to the scanner after each count", async ({ server, openApp }) => {
+	const { tomas, addItem } = await staffedOrg(server);
+	const items = [await addItem("Pens", 5), await addItem("Tape", 5)];
+	const page = await openApp(tomas, "/storeroom/stocktake");
+	await button(page, "Scan to count").click();
+	for (const { code } of items) {
+		await scan(page, "Barcode or item code", code);
+		await field(page, "Counted on the shelf").fill("4");
+		await field(page, "Reason").fill("Stocktake");
+		await button(page, "Record count").click();
+	}
+	await expect(text(page, "Tape counted")).toBeVisible();
+	expect((await tomas.listSupplyItems()).items).toMatchObject([{ stock: 4 }, { stock: 4 }]);
+});
+
+test("an item created from an unknown barcode becomes a line of the delivery", async ({
+	server,
+	openApp,
+	expectedFailures,
+}) => {
+	const { tomas, addItem } = await staffedOrg(server);
+	const pens = await addItem("Pens", 1);
+	const page = await openApp(tomas, `/supplies/items/${pens.id}`);
+	await button(page, "Receive").click();
+	await field(page, "Quantity").fill("12");
+	await button(page, "Scan").click();
+	expectedFailures.push("404");
+	await scan(page, "Barcode or item code", "4006381333931");
+	await button(page, "Create an item with this barcode").click();
+	await field(page, "Name").fill("Tape");
+	await field(page, "Unit").fill("roll");
+	await expect(field(page, "Opening stock")).toBeHidden();
+	await button(page, "Create item").click();
+
+	await field(page, "Quantity").nth(1).fill("24");
+	await button(page, "Add to stock").click();
+	await expect(text(page, "Delivery of 2 items received")).toBeVisible();
+	expect((await tomas.listSupplyItems()).items).toMatchObject([
+		{ name: "Pens", stock: 13 },
+		{ name: "Tape", stock: 24, barcode: "4006381333931" },
+	]);
+});
+
+test("an archived item is restored", async ({ server, openApp }) => {
+	const { tomas, addItem } = await staffedOrg(server);
+	const item = await addItem("Fax rolls", 5);
+	await tomas.archiveSupplyItem({ params: item });
+	const page = await openApp(tomas, "/storeroom");
+	await text(page, "Archived items").click();
+	await text(page, "Fax rolls").click();
+	await button(page, "Restore item").click();
+	await expect(button(page, "Receive")).toBeVisible();
+	expect((await tomas.listSupplyItems()).items).toEqual([item]);
 });
 
 test("shelf labels print 21 to a sheet, with names as text", async ({ server, openApp }) => {

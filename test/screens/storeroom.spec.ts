@@ -1,4 +1,4 @@
-import { button, expect, field, sheet, staffedOrg, text } from "../support/browser";
+import { button, expect, field, sheet, staffedOrg, tab, text } from "../support/browser";
 import { capture, test } from "./camera";
 
 test("pickups", async ({ people, openApp }) => {
@@ -50,6 +50,9 @@ test("stock", async ({ people, openApp }) => {
 	await page.goto("/storeroom/labels");
 	await text(page, "A4 paper, 80 g").click();
 	await capture(page, "storeroom-labels");
+	await page.goto("/storeroom/stocktake");
+	await expect(text(page, "A4 paper, 80 g")).toBeVisible();
+	await capture(page, "storeroom-stocktake");
 });
 
 test("counting, and an empty storeroom", async ({ server, openApp, expectedFailures }) => {
@@ -57,6 +60,20 @@ test("counting, and an empty storeroom", async ({ server, openApp, expectedFailu
 	const page = await openApp(tomas, "/storeroom/pickups");
 	await expect(text(page, "Nothing to hand over")).toBeVisible();
 	await capture(page, "storeroom-queue-empty");
+	await tab(page, "Picked up").click();
+	await capture(page, "storeroom-picked-up-empty");
+	await page.goto("/storeroom/stocktake");
+	await expect(text(page, "No supplies yet")).toBeVisible();
+	await capture(page, "storeroom-stocktake-empty");
+	await page.goto("/storeroom/stocktake/scan");
+	expectedFailures.push("404");
+	await field(page, "Barcode or item code").fill("4006381333931");
+	await button(page, "Check").click();
+	await expect(button(page, "Create an item with this barcode")).toBeVisible();
+	await capture(page, "storeroom-scan-unknown");
+	await page.goto("/storeroom/receive");
+	await button(page, "Add item").click();
+	await capture(page, "storeroom-item-sheet-empty");
 	await page.goto("/storeroom/labels");
 	await expect(text(page, "No supplies yet")).toBeVisible();
 	await capture(page, "storeroom-labels-empty");
@@ -80,4 +97,24 @@ test("counting, and an empty storeroom", async ({ server, openApp, expectedFailu
 	await button(page, "Record count").click();
 	await expect(text(page, /^Handed over/)).toBeVisible();
 	await capture(page, "storeroom-count-moved");
+});
+
+test("archiving", async ({ server, openApp }) => {
+	const { tomas, addItem } = await staffedOrg(server);
+	const page = await openApp(tomas, "/storeroom/archived");
+	await expect(text(page, "Nothing is archived")).toBeVisible();
+	await capture(page, "storeroom-archived-empty");
+
+	const item = await addItem("Fax rolls", 0, { shelf: "C7" });
+	await page.goto(`/supplies/items/${item.id}`);
+	await button(page, "More actions").click();
+	await button(page, "Archive item").click();
+	await capture(page, "storeroom-archive-sheet");
+	await tomas.archiveSupplyItem({ params: item });
+	await page.goto("/storeroom/archived");
+	await expect(text(page, "Fax rolls")).toBeVisible();
+	await capture(page, "storeroom-archived");
+	await text(page, "Fax rolls").click();
+	await expect(text(page, "No movements yet")).toBeVisible();
+	await capture(page, "storeroom-archived-item");
 });

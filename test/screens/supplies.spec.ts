@@ -70,4 +70,10 @@ test("a new organisation's catalog", async ({ server, openApp }) => {
 	const page = await openApp((await server.foundOrg()).admin, "/supplies");
 	await expect(text(page, "No supplies yet")).toBeVisible();
 	await capture(page, "supplies-catalog-empty");
+	await text(page, "Create item").click();
+	await button(page, "Create item").click();
+	await capture(page, "supplies-item-form-new");
+	await page.goto("/supplies/cart");
+	await expect(text(page, "Nothing in your request")).toBeVisible();
+	await capture(page, "supplies-cart-empty");
 });

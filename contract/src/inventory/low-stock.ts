@@ -8,7 +8,16 @@ import { supplyItem } from "../supplies";
 export const daysAnOrderCovers = 30;
 
 const lowStockItem = supplyItem
-	.pick({ id: true, code: true, name: true, unit: true, icon: true, stock: true, unitCost: true })
+	.pick({
+		id: true,
+		code: true,
+		name: true,
+		unit: true,
+		icon: true,
+		photoId: true,
+		stock: true,
+		unitCost: true,
+	})
 	.extend({
 		reorderLevel: z.number(),
 		/** How long the stock lasts at the recent rate of use. Null if some is left and none was used. */

@@ -64,15 +64,6 @@ export const supplyItem = z.object({
 });
 export type SupplyItem = z.infer<typeof supplyItem>;
 
-export const shelfLabel = supplyItem.pick({
-	id: true,
-	code: true,
-	name: true,
-	unit: true,
-	shelf: true,
-});
-export type ShelfLabel = z.infer<typeof shelfLabel>;
-
 export const supplyItemInput = z.object({
 	name: text(120, "Enter a name."),
 	/** Made up by the server when left empty. */

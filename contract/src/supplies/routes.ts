@@ -3,7 +3,7 @@ import { z } from "zod";
 import { id, pageOf, route, searchQuery, text } from "../core";
 import { requestSummary } from "../requests/request";
 import { forMembers, forStorekeepers } from "./access";
-import { quantity, shelfLabel, supplyCategories, supplyItem, supplyItemInput } from "./item";
+import { quantity, supplyCategories, supplyItem, supplyItemInput } from "./item";
 import { pickupRoutes } from "./pickup-routes";
 import { stockRoutes } from "./stock-routes";
 import { linesInput, maxSupplyLines, supplyRequest } from "./supply-request";
@@ -33,13 +33,22 @@ export const supplyRoutes = {
 		query: z.object({ code: text(2000, "Enter a code.") }),
 		response: supplyItem,
 	}),
-	listShelfLabels: route({
+	listSupplyItemsByShelf: route({
 		method: "GET",
-		path: "/supply-labels",
-		summary: "What shelf labels show, in shelf order. A search also matches the start of a shelf",
+		path: "/supply-items/by-shelf",
+		summary:
+			"The catalog in shelf order. A search matches the start of a shelf or, if none does, names and codes",
 		...forStorekeepers,
 		query: searchQuery,
-		response: pageOf(shelfLabel),
+		response: pageOf(supplyItem),
+	}),
+	listArchivedSupplyItems: route({
+		method: "GET",
+		path: "/supply-items/archived",
+		summary: "Search the archived items",
+		...forStorekeepers,
+		query: searchQuery,
+		response: pageOf(supplyItem),
 	}),
 	createSupplyItem: route({
 		method: "POST",
@@ -72,6 +81,13 @@ export const supplyRoutes = {
 		path: "/supply-items/:id",
 		summary: "Archive an item that is on no open request",
 		...forStorekeepers,
+	}),
+	restoreSupplyItem: route({
+		method: "POST",
+		path: "/supply-items/:id/restore",
+		summary: "Return an archived item to the catalog, with its stock and history",
+		...forStorekeepers,
+		response: supplyItem,
 	}),
 	createSupplyRequest: route({
 		method: "POST",

@@ -108,9 +108,9 @@ const themedStyles = StyleService.create({
 	filter: {
 		...cardSurface,
 		flexGrow: 1,
-		minWidth: 72,
+		flexBasis: 80,
 		alignItems: "center",
-		paddingHorizontal: 8,
+		paddingHorizontal: 4,
 		paddingVertical: 10,
 	},
 	picked: { borderColor: color.primary, backgroundColor: color.tint },

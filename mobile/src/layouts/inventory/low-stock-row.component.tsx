@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip, Row, RowFigure, Text, type Tone } from "../../components";
 import { formatMoney } from "../../locales/format";
 import { useMembership } from "../../store/session";
-import { supplyGlyphs } from "../supplies/supply-icons";
+import { ItemPicture } from "../supplies/item-picture.component";
 
 const urgentWithinDays = 7;
 
@@ -23,7 +23,7 @@ export function LowStockRow({ item, onPress }: { item: LowStockItem; onPress: ()
 	const { stock, reorderLevel, suggestedQty, suggestedCost } = item;
 	return (
 		<Row
-			icon={supplyGlyphs[item.icon]}
+			leading={<ItemPicture item={item} />}
 			title={item.name}
 			subtitle={
 				<View style={styles.details}>

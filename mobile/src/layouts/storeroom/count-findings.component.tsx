@@ -1,4 +1,10 @@
-import { onShelf, routes, stockAfterCount, type SupplyItem } from "@purser/contract";
+import {
+	onShelf,
+	routes,
+	stockAfterCount,
+	type StockMovement,
+	type SupplyItem,
+} from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { Notice, RowCard, Section } from "../../components";
@@ -8,7 +14,18 @@ import { useList } from "../../store/queries";
 import { MovementRow } from "./movement-row.component";
 import { PickupRow } from "./pickup-row.component";
 
-const changesShown = 3;
+/** The newest movements that changed the shelf, back to when it last held `expected`. */
+function findShelfChanges(movements: StockMovement[], item: SupplyItem, expected: number) {
+	const changes = [];
+	let shelfQty = onShelf(item);
+	for (const movement of movements) {
+		if (shelfQty === expected) break;
+		const shelfDelta = movement.delta + movement.pickupDelta;
+		if (shelfDelta !== 0) changes.push(movement);
+		shelfQty -= shelfDelta;
+	}
+	return changes;
+}
 
 function BelowAwaitingPickup({ item }: { item: SupplyItem }) {
 	const { t } = useTranslation("supplies");
@@ -47,9 +64,7 @@ export function ShelfMoved({ item, expected }: { item: SupplyItem; expected: num
 	const { t } = useTranslation("supplies");
 	const open = useOpen();
 	const { data = [] } = useList(routes.listStockMovements, { params: { id: item.id } });
-	const changes = data
-		.filter(({ delta, pickupDelta }) => delta + pickupDelta !== 0)
-		.slice(0, changesShown);
+	const changes = findShelfChanges(data, item, expected);
 	return (
 		<>
 			<Notice

@@ -1,4 +1,4 @@
-import type { ShelfLabel } from "@purser/contract";
+import type { SupplyItem } from "@purser/contract";
 import escapeHtml from "escape-html";
 import QRCode from "qrcode";
 
@@ -18,7 +18,7 @@ const style = `
 	h1 { font-size: 13pt }
 	h2 { font-size: 10pt; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 4; overflow: hidden }`;
 
-async function labelHtml({ code, name, unit, shelf }: ShelfLabel) {
+async function labelHtml({ code, name, unit, shelf }: SupplyItem) {
 	return `<article>${await QRCode.toString(code, { type: "svg" })}<div>
 		<h1>${escapeHtml(shelf ?? "")}</h1><h2 dir="auto">${escapeHtml(name)}</h2>
 		<p>${escapeHtml(code)}</p><p>${escapeHtml(unit)}</p>
@@ -26,7 +26,7 @@ async function labelHtml({ code, name, unit, shelf }: ShelfLabel) {
 }
 
 /** A4 sheets of labels. Each QR code holds the item's code, which the scanner looks up. */
-export async function labelSheetsHtml(labels: readonly ShelfLabel[]): Promise<string> {
+export async function labelSheetsHtml(labels: readonly SupplyItem[]): Promise<string> {
 	const drawn = await Promise.all(labels.map(labelHtml));
 	const sheets = Array.from(
 		{ length: Math.ceil(drawn.length / labelsPerSheet) },

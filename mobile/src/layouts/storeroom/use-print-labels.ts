@@ -1,4 +1,4 @@
-import type { ShelfLabel } from "@purser/contract";
+import type { SupplyItem } from "@purser/contract";
 import { t } from "i18next";
 import { useState } from "react";
 
@@ -12,7 +12,7 @@ export function usePrintLabels() {
 	const { documents } = useServices();
 	const [busy, setBusy] = useState(false);
 
-	async function share(labels: readonly ShelfLabel[]) {
+	async function share(labels: readonly SupplyItem[]) {
 		const html = await labelSheetsHtml(labels);
 		const file = await documents.print({
 			name: `${t("supplies:labels.title")}.pdf`,
@@ -22,7 +22,7 @@ export function usePrintLabels() {
 		await file.share();
 	}
 
-	async function print(labels: readonly ShelfLabel[]) {
+	async function print(labels: readonly SupplyItem[]) {
 		setBusy(true);
 		const failure = await share(labels).catch(failureOf);
 		setBusy(false);

@@ -9,8 +9,14 @@ import type { Failure } from "../../services/api/failure";
 import { useMembership } from "../../store/session";
 import { useAction } from "../../store/use-action";
 
+interface ItemScannerProps {
+	onFound: (item: SupplyItem) => void;
+	/** An item created from an unknown barcode is added to the open delivery. */
+	forDelivery?: boolean;
+}
+
 /** Finds items by barcode or shelf label. A storekeeper can create one that isn't known yet. */
-export function ItemScanner({ onFound }: { onFound: (item: SupplyItem) => void }) {
+export function ItemScanner({ onFound, forDelivery }: ItemScannerProps) {
 	const { t } = useTranslation("supplies");
 	const open = useOpen();
 	const keepsStore = actsAs(useMembership().member, "storekeeper");
@@ -40,7 +46,7 @@ export function ItemScanner({ onFound }: { onFound: (item: SupplyItem) => void }
 					label={t("scan.create")}
 					onPress={() => {
 						setFailure(undefined);
-						open(["NewSupplyItem", { barcode: code }]);
+						open(["NewSupplyItem", { barcode: code, forDelivery }]);
 					}}
 				/>
 			)}

@@ -1,7 +1,7 @@
 export const spreadsheets = {
 	format: { xlsx: "Excel", csv: "CSV" },
 	formatHint: {
-		xlsx: "A workbook, also for Numbers and Sheets",
+		xlsx: "Also for Numbers and Sheets",
 		csv: "Plain text, for other systems",
 	},
 	yourFile: "Your spreadsheet",

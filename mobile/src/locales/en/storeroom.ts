@@ -1,18 +1,20 @@
 /** The storekeeper's part of the supplies namespace. */
 export const storeroom = {
 	reason: "Reason",
+	searchByShelf: "Search by shelf, name or code",
 	hub: {
 		title: "Storeroom",
 		waiting_zero: "Nothing waits to be collected",
 		waiting_one: "1 request waits to be collected",
 		waiting_other: "{{count}} requests wait to be collected",
 		lowStock: "Low stock",
-		lowStockHint: "What to order, and how much",
+		lowItems_zero: "Nothing to order",
+		lowItems_one: "1 item to order",
+		lowItems_other: "{{count, number}} items to order",
 		stock: "Stock",
 		receiveHint: "One item or several",
 		returnHint: "Against what was handed over",
-		count: "Count an item",
-		countHint: "Check the shelf against the books",
+		countHint: "Check them against the books",
 		items: "Supply items",
 		itemsHint: "Add, edit and see every movement",
 		labelsHint: "Print QR labels to scan",
@@ -23,6 +25,7 @@ export const storeroom = {
 		importHint: "New items, prices or a full count",
 		export: "Export items",
 		exportHint: "CSV or Excel",
+		archiveHint: "Look one up, or bring it back",
 	},
 	pickups: {
 		title: "Pickup queue",
@@ -70,6 +73,11 @@ export const storeroom = {
 		submit: "Add to stock",
 		done_one: "Delivery received",
 		done_other: "Delivery of {{count}} items received",
+	},
+	stocktake: {
+		title: "Count the shelves",
+		hint: "In shelf order. Tap an item to count it.",
+		scan: "Scan to count",
 	},
 	count: {
 		title: "Count",
@@ -123,9 +131,15 @@ export const storeroom = {
 			reversal: "Reversal",
 		},
 	},
+	archive: {
+		title: "Archived items",
+		emptyTitle: "Nothing is archived",
+		emptyText: "Archive an item from its menu once you no longer stock it.",
+		restore: "Restore item",
+		restored: "{{name}} is back in the catalog",
+	},
 	labels: {
 		title: "Shelf labels",
-		search: "Search by shelf, name or code",
 		hint: "Tick some or print them all, {{count}} to an A4 sheet.",
 		printAll: "Print all",
 		printNext: "Print the next labels",

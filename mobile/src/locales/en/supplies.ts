@@ -55,7 +55,8 @@ export const supplies = {
 		awaitingPickup: "Awaiting pickup",
 		archive: "Archive item",
 		archiveTitle: "Archive {{name}}?",
-		archiveText: "It leaves the catalog. Past requests keep it.",
+		archiveText:
+			"It leaves the catalog and keeps its history. You can restore it from Archived items.",
 		archived: "{{name}} archived",
 	},
 	scan: {

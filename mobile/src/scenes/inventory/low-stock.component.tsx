@@ -17,7 +17,18 @@ export function LowStockScene({ navigation }: SceneProps<"LowStock">) {
 			title={t("low.title")}
 			list={list}
 			header={<Text variant="caption">{t("low.intro", { days: daysAnOrderCovers })}</Text>}
-			empty={{ icon: "check-circle-outline", title: t("low.none"), text: t("low.noneHint") }}
+			empty={{
+				icon: "check-circle-outline",
+				title: t("low.none"),
+				text: t("low.noneHint"),
+				buttons: [
+					{
+						label: t("low.openCatalog"),
+						look: "outline",
+						onPress: () => navigation.navigate("Catalog"),
+					},
+				],
+			}}
 			renderItem={(item) => (
 				<LowStockRow
 					item={item}

@@ -67,6 +67,7 @@ function CountForm({ item, start, onRestart }: CountFormProps) {
 				<NumberField
 					form={form}
 					name="counted"
+					autoFocus
 					label={t("count.counted")}
 					hint={t(item.awaitingPickup > 0 ? "count.hintWithPickups" : "count.hint", {
 						qty: formatNumber(item.awaitingPickup),

@@ -1,5 +1,5 @@
 import { routes, type SupplyItem } from "@purser/contract";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -13,12 +13,13 @@ import {
 	Loaded,
 	MoneyField,
 	NumberField,
+	RecordSheet,
 	Row,
 	showDone,
 	TextField,
 	useRouteForm,
 } from "../../components";
-import { ItemSheet } from "../../layouts/storeroom/item-sheet.component";
+import { describeItem } from "../../layouts/storeroom/describe-item";
 import { ItemPicture } from "../../layouts/supplies/item-picture.component";
 import { Availability } from "../../layouts/supplies/item-row.component";
 import { ItemScanner } from "../../layouts/supplies/item-scanner.component";
@@ -32,7 +33,13 @@ const newLine = (item: SupplyItem) => ({
 	unitCost: item.unitCost ?? "",
 });
 
-function DeliveryForm({ first }: { first?: SupplyItem }) {
+interface DeliveryFormProps {
+	first?: SupplyItem;
+	/** An item that was just created from this form, and becomes its next line. */
+	createdItemId?: string;
+}
+
+function DeliveryForm({ first, createdItemId = "" }: DeliveryFormProps) {
 	const { t } = useTranslation("supplies");
 	const navigation = useStackNavigation();
 	const [items, setItems] = useState(first ? [first] : []);
@@ -54,6 +61,18 @@ function DeliveryForm({ first }: { first?: SupplyItem }) {
 		setItems([item, ...items]);
 		lines.append(newLine(item), { focusName: `lines.${itemIds.length}.qty` });
 	}
+
+	const createdItem = useRecord(routes.getSupplyItem, {
+		params: { id: createdItemId },
+		skip: !createdItemId,
+	}).data;
+	const addCreatedItem = useEffectEvent((item: SupplyItem) => {
+		navigation.setParams({ createdItemId: undefined });
+		add(item);
+	});
+	useEffect(() => {
+		if (createdItem) addCreatedItem(createdItem);
+	}, [createdItem]);
 
 	return (
 		<FormScreen title={t("receive.title")} form={form} submitLabel={t("receive.submit")}>
@@ -100,7 +119,7 @@ function DeliveryForm({ first }: { first?: SupplyItem }) {
 					)
 				);
 			})}
-			{adding === "byScan" && <ItemScanner onFound={add} />}
+			{adding === "byScan" && <ItemScanner forDelivery onFound={add} />}
 			<Card>
 				{itemIds.length === 0 && (
 					<Row
@@ -126,8 +145,27 @@ function DeliveryForm({ first }: { first?: SupplyItem }) {
 				</ButtonRow>
 			</Card>
 			{adding === "byName" && (
-				<ItemSheet
+				<RecordSheet
 					title={t("receive.addItem")}
+					source={{
+						route: routes.listSupplyItems,
+						describe: describeItem,
+						empty: {
+							icon: "package-variant",
+							title: t("empty.title"),
+							text: t("empty.forStorekeeper"),
+						},
+					}}
+					footer={
+						<Button
+							look="outline"
+							label={t("item.create")}
+							onPress={() => {
+								stopAdding();
+								navigation.navigate("NewSupplyItem", { forDelivery: true });
+							}}
+						/>
+					}
 					chosenIds={itemIds}
 					onPick={add}
 					onClose={stopAdding}
@@ -139,12 +177,12 @@ function DeliveryForm({ first }: { first?: SupplyItem }) {
 
 export function DeliveryScene({ route }: SceneProps<"ReceiveSupplies">) {
 	const { t } = useTranslation("supplies");
-	const id = route.params?.itemId ?? "";
+	const { itemId: id = "", createdItemId } = route.params ?? {};
 	const query = useRecord(routes.getSupplyItem, { params: { id }, skip: !id });
-	if (!id) return <DeliveryForm />;
+	if (!id) return <DeliveryForm createdItemId={createdItemId} />;
 	return (
 		<Loaded query={query} title={t("receive.title")}>
-			{(item) => <DeliveryForm first={item} />}
+			{(item) => <DeliveryForm first={item} createdItemId={createdItemId} />}
 		</Loaded>
 	);
 }

@@ -1,33 +1,34 @@
-import { inShelfOrder, routes, type ShelfLabel } from "@purser/contract";
+import { inShelfOrder, routes, type SupplyItem } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, ListScreen, Row, Text, useSearch } from "../../components";
+import { describeItem } from "../../layouts/storeroom/describe-item";
 import { labelsPerSheet } from "../../layouts/storeroom/label-sheets";
 import { usePrintLabels } from "../../layouts/storeroom/use-print-labels";
-import { joinParts } from "../../locales/format";
-import type { SceneProps } from "../../navigation/stack-params";
+import { useEmptyCatalog } from "../../layouts/supplies/use-empty-catalog";
 import { useList } from "../../store/queries";
 import { useAction } from "../../store/use-action";
 
 /** The most whole sheets that one page of the list can fill. */
 const labelsPerFile = 9 * labelsPerSheet;
 
-export function LabelsScene({ navigation }: SceneProps<"ShelfLabels">) {
+export function LabelsScene() {
 	const { t } = useTranslation("supplies");
-	const search = useSearch(t("labels.search"));
+	const search = useSearch(t("searchByShelf"));
 	const { q } = search;
-	const list = useList(routes.listShelfLabels, { query: { q } });
+	const list = useList(routes.listSupplyItemsByShelf, { query: { q } });
 	const printer = usePrintLabels();
+	const emptyState = useEmptyCatalog();
 
-	const [ticked, setTicked] = useState<ShelfLabel[]>([]);
-	const isTicked = (label: ShelfLabel) => ticked.some(({ id }) => id === label.id);
-	const toggle = (label: ShelfLabel) =>
+	const [ticked, setTicked] = useState<SupplyItem[]>([]);
+	const isTicked = (label: SupplyItem) => ticked.some(({ id }) => id === label.id);
+	const toggle = (label: SupplyItem) =>
 		setTicked(isTicked(label) ? ticked.filter(({ id }) => id !== label.id) : [...ticked, label]);
 
 	const [printed, setPrinted] = useState<{ q: string; upTo?: string }>();
 	const cursor = printed?.q === q ? printed.upTo : undefined;
-	const printAll = useAction(routes.listShelfLabels, {
+	const printAll = useAction(routes.listSupplyItemsByShelf, {
 		async onDone({ items, nextCursor }) {
 			if (await printer.print(items)) setPrinted({ q, upTo: nextCursor ?? undefined });
 		},
@@ -62,23 +63,13 @@ export function LabelsScene({ navigation }: SceneProps<"ShelfLabels">) {
 	return (
 		<ListScreen
 			title={t("labels.title")}
-			search={search}
+			search={list.data?.length === 0 && !q ? undefined : search}
 			list={list}
 			header={<Text variant="caption">{t("labels.hint", { count: labelsPerSheet })}</Text>}
 			renderItem={(label) => (
-				<Row
-					title={label.name}
-					subtitle={joinParts(label.code, label.shelf && t("onShelf", { shelf: label.shelf }))}
-					checked={isTicked(label)}
-					onPress={() => toggle(label)}
-				/>
+				<Row {...describeItem(label)} checked={isTicked(label)} onPress={() => toggle(label)} />
 			)}
-			empty={{
-				icon: "qrcode",
-				title: t("empty.title"),
-				text: t("empty.forStorekeeper"),
-				buttons: [{ label: t("item.create"), onPress: () => navigation.navigate("NewSupplyItem") }],
-			}}
+			empty={emptyState}
 			footer={footer}
 		/>
 	);

@@ -1,10 +1,7 @@
 import { routes } from "@purser/contract";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Row, RowCard, ScrollScreen, Section } from "../../components";
-import { ItemSheet } from "../../layouts/storeroom/item-sheet.component";
-import { useOpenItem } from "../../layouts/supplies/use-open-item";
 import { type Destination, useOpen } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 
@@ -15,10 +12,8 @@ export function StoreroomScene() {
 		(...destination: Destination) =>
 		() =>
 			open(destination);
-	const startCount = useOpenItem("CountSupplyItem");
 	const query = useRecord(routes.getHome);
-	const waiting = query.data?.pickupsWaiting;
-	const [choosing, setChoosing] = useState(false);
+	const { pickupsWaiting, lowStockCount } = query.data ?? {};
 
 	return (
 		<ScrollScreen
@@ -40,13 +35,13 @@ export function StoreroomScene() {
 				<Row
 					icon="package-variant-closed-check"
 					title={t("pickups.title")}
-					subtitle={waiting !== undefined && t("hub.waiting", { count: waiting })}
+					subtitle={pickupsWaiting !== undefined && t("hub.waiting", { count: pickupsWaiting })}
 					onPress={to("SupplyPickups")}
 				/>
 				<Row
 					icon="trending-down"
 					title={t("hub.lowStock")}
-					subtitle={t("hub.lowStockHint")}
+					subtitle={lowStockCount !== undefined && t("hub.lowItems", { count: lowStockCount })}
 					onPress={to("LowStock")}
 				/>
 			</RowCard>
@@ -66,9 +61,9 @@ export function StoreroomScene() {
 					/>
 					<Row
 						icon="clipboard-list-outline"
-						title={t("hub.count")}
+						title={t("stocktake.title")}
 						subtitle={t("hub.countHint")}
-						onPress={() => setChoosing(true)}
+						onPress={to("Stocktake")}
 					/>
 					<Row
 						icon="package-variant-closed"
@@ -104,11 +99,14 @@ export function StoreroomScene() {
 						subtitle={t("hub.exportHint")}
 						onPress={to("ExportSupplyItems")}
 					/>
+					<Row
+						icon="archive-outline"
+						title={t("archive.title")}
+						subtitle={t("hub.archiveHint")}
+						onPress={to("ArchivedSupplyItems")}
+					/>
 				</RowCard>
 			</Section>
-			{choosing && (
-				<ItemSheet title={t("hub.count")} onPick={startCount} onClose={() => setChoosing(false)} />
-			)}
 		</ScrollScreen>
 	);
 }

@@ -6,6 +6,7 @@ import { ListScreen, TopTabs, useSearch } from "../../components";
 import { CatalogRow } from "../../layouts/supplies/item-row.component";
 import { PastRequests } from "../../layouts/supplies/past-requests.component";
 import { ReviewButton } from "../../layouts/supplies/review-button.component";
+import { useEmptyCatalog } from "../../layouts/supplies/use-empty-catalog";
 import type { SceneProps } from "../../navigation/stack-params";
 import { cart } from "../../store/cart";
 import { useList } from "../../store/queries";
@@ -18,6 +19,7 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 	const [category, setCategory] = useState<SupplyCategory>();
 	const search = useSearch(t("search"));
 	const list = useList(routes.listSupplyItems, { query: { category, q: search.q } });
+	const emptyState = useEmptyCatalog(category);
 	const count = useAppSelector((state) => cart.select(state).lines.length);
 	const lastRequest = useList(routes.listRequests, {
 		query: { view: "mine", kind: "supply", limit: 1 },
@@ -28,10 +30,6 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 		{ value: undefined, label: t("all") },
 		...supplyCategories.map((value) => ({ value, label: t(`category.${value}`) })),
 	];
-	const create = {
-		label: t("item.create"),
-		onPress: () => navigation.navigate("NewSupplyItem", category && { category }),
-	};
 
 	return (
 		<ListScreen
@@ -42,26 +40,18 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 					label: t("scan.title"),
 					onPress: () => navigation.navigate("ScanSupplyItem"),
 				},
-				keepsStore && { icon: "plus", ...create },
+				keepsStore && {
+					icon: "plus",
+					label: t("item.create"),
+					onPress: () => navigation.navigate("NewSupplyItem", category && { category }),
+				},
 			]}
 			top={!isBare && <TopTabs tabs={tabs} value={category} onChange={setCategory} />}
 			search={isBare ? undefined : search}
 			list={list}
 			header={lastRequest && !search.q && <PastRequests last={lastRequest} />}
 			renderItem={(item) => <CatalogRow item={item} />}
-			empty={{
-				icon: "package-variant",
-				title: t(category ? "empty.inCategory" : "empty.title"),
-				text: t(keepsStore ? "empty.forStorekeeper" : "empty.forEmployee"),
-				buttons: [
-					keepsStore && create,
-					keepsStore && {
-						label: t("hub.import"),
-						look: "outline",
-						onPress: () => navigation.navigate("ImportSupplyItems"),
-					},
-				],
-			}}
+			empty={emptyState}
 			footer={count > 0 && <ReviewButton count={count} />}
 		/>
 	);

@@ -40,14 +40,17 @@ const blankItem = {
 function ItemForm({ item, start }: { item?: SupplyItem; start?: StackParams["NewSupplyItem"] }) {
 	const { t } = useTranslation(["supplies", "common"]);
 	const navigation = useStackNavigation();
+	const { forDelivery, ...initialValues } = start ?? {};
 	const form = useRecordForm(
 		{ create: routes.createSupplyItem, update: routes.updateSupplyItem },
 		{
 			id: item?.id,
-			defaults: item ? { ...item, stock: undefined } : { ...blankItem, ...start },
-			onDone({ name }) {
+			defaults: item ? { ...item, stock: undefined } : { ...blankItem, ...initialValues },
+			onDone({ id, name }) {
 				showDone(t("item.saved", { name }));
-				navigation.goBack();
+				if (forDelivery)
+					navigation.popTo("ReceiveSupplies", { createdItemId: id }, { merge: true });
+				else navigation.goBack();
 			},
 		},
 	);
@@ -73,7 +76,10 @@ function ItemForm({ item, start }: { item?: SupplyItem; start?: StackParams["New
 					hint={t("item.unitHint")}
 					autoCapitalize="none"
 				/>
-				{!item && <NumberField form={form} name="stock" label={t("item.openingStock")} />}
+				{/* The delivery books the quantity, so an opening stock would count it twice. */}
+				{!item && !forDelivery && (
+					<NumberField form={form} name="stock" label={t("item.openingStock")} />
+				)}
 			</Card>
 			<Card>
 				<TextField

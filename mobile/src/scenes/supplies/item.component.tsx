@@ -12,6 +12,7 @@ import {
 	Row,
 	RowCard,
 	ScrollScreen,
+	showDone,
 } from "../../components";
 import { Movements } from "../../layouts/storeroom/movements.component";
 import { StockChart } from "../../layouts/storeroom/stock-chart.component";
@@ -23,15 +24,31 @@ import {
 } from "../../layouts/supplies/item-row.component";
 import { ItemSummary } from "../../layouts/supplies/item-summary.component";
 import { ReviewButton } from "../../layouts/supplies/review-button.component";
-import { type SceneProps, useOpen } from "../../navigation/stack-params";
+import { type SceneProps, useOpen, useStackNavigation } from "../../navigation/stack-params";
 import { cart } from "../../store/cart";
 import { type Query, useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
 import { useAppSelector } from "../../store/store";
+import { useAction } from "../../store/use-action";
+
+function RestoreButton({ id }: { id: string }) {
+	const { t } = useTranslation("supplies");
+	const restore = useAction(routes.restoreSupplyItem, {
+		onDone: ({ name }) => showDone(t("archive.restored", { name })),
+	});
+	return (
+		<Button
+			label={t("archive.restore")}
+			action={restore}
+			onPress={() => restore.run({ params: { id } })}
+		/>
+	);
+}
 
 function ItemDetail({ item, query }: { item: SupplyItem; query: Query<unknown> }) {
 	const { t } = useTranslation(["supplies", "common"]);
 	const open = useOpen();
+	const navigation = useStackNavigation();
 	const keepsStore = actsAs(useMembership().member, "storekeeper");
 	const printer = usePrintLabels();
 	const line = useCartLine(item);
@@ -78,7 +95,7 @@ function ItemDetail({ item, query }: { item: SupplyItem; query: Query<unknown> }
 						onPress: () => setSheet("menu"),
 					},
 			]}
-			footer={!item.archived && footer}
+			footer={item.archived ? keepsStore && <RestoreButton id={id} /> : footer}
 		>
 			{item.archived && <Notice tone="neutral" icon="archive-outline" title={t("gone")} />}
 			<ItemSummary item={item} />
@@ -89,6 +106,7 @@ function ItemDetail({ item, query }: { item: SupplyItem; query: Query<unknown> }
 						title={t("item.inYourRequest")}
 						subtitle={<Availability {...line} />}
 						control={<QuantityControl {...line} />}
+						onPress={() => navigation.navigate("Cart", undefined, { pop: true })}
 					/>
 				)}
 			</RowCard>

@@ -17,7 +17,8 @@ declare module "../../navigation/stack-params" {
 		Catalog: undefined;
 		Cart: undefined;
 		SupplyItem: { id: string };
-		NewSupplyItem: { category?: SupplyCategory; barcode?: string } | undefined;
+		NewSupplyItem:
+			{ category?: SupplyCategory; barcode?: string; forDelivery?: boolean } | undefined;
 		ScanSupplyItem: undefined;
 		RequestSuppliesAgain: { id: string };
 		EditSupplyItem: { id: string };

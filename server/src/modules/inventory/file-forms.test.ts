@@ -51,6 +51,8 @@ test.each(
 		"a description for a name": clean.replace("Code,Name", "Part #,Description"),
 		"control characters": clean.replace("Paper", "Pa\u0007per"),
 		"decomposed accents": clean.normalize("NFD"),
+		"codes with decimals": clean.replace("007", "7.0").replace("931", "931.00"),
+		"full-width digits": clean.replace("007", "００７"),
 		"a code kept by a formula": clean.replace("007", '="007"'),
 		"a workbook": await workbook(cleanCells),
 		"a workbook with a cover sheet, a title and a margin": await workbook([
@@ -76,6 +78,11 @@ test("a padded code arrives with its zeros", async () => {
 		[{ value: 42, format: "00000" }, "Ink"],
 	]);
 	expect((await preview(file)).columns[0].sample).toBe("00042");
+});
+
+test("a barcode is read without the decimals of its column's format", async () => {
+	const { rows } = await preview("Code,Barcode\n007,96385074.00\n");
+	expect(rows[0].detail).toBe("Barcode 96385074");
 });
 
 test("a file of one column keeps the commas in its names", async () => {

@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import type { ServerModule, System } from "../../platform";
 import { importProgressHandler } from "../../platform/spreadsheets";
 import { itemSheetHandlers } from "./item-sheets";
-import { lowStockAtHome, lowStockHandlers } from "./low-stock";
+import { getInventoryHome, lowStockHandlers } from "./low-stock";
 import { reportExportHandler } from "./report-export";
 import { reportHandlers } from "./reports";
 
@@ -23,6 +23,6 @@ export const inventoryModule: ServerModule = {
 		reportExportHandler,
 		importProgressHandler,
 	],
-	home: lowStockAtHome,
+	home: getInventoryHome,
 	sweeps: [sweepSupplyUse],
 };

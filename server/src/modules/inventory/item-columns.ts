@@ -1,4 +1,5 @@
 import { anyText, quantity, type SupplyCategory, supplyItemInput } from "@purser/contract";
+import { z } from "zod";
 
 import { cells, type Columns, type SheetRow } from "../../platform/spreadsheets";
 
@@ -9,6 +10,12 @@ export const categoryNames = { office: "Office", production: "Production" };
 /** “Office supplies” counts as office. Any other word is as good as an empty cell. */
 const category = anyText(1000).transform(
 	(words) => /^(office|production)\b/.exec(words.toLowerCase())?.[1] as SupplyCategory | undefined,
+);
+
+/** A column formatted with decimals writes 4006381333931.00, which no scanner would report. */
+const barcode = z.preprocess(
+	(text: string) => text.replace(/^(\d{8,})[.,]0+$/, "$1"),
+	shape.barcode,
 );
 
 const headers = (label: string, others: string) => [label, ...others.split(", ")] as const;
@@ -70,7 +77,7 @@ export const itemColumns = {
 	},
 	barcode: {
 		headers: headers("Barcode", "Barcode no, EAN, EAN-13, EAN code, UPC, GTIN"),
-		cell: cells.code(shape.barcode),
+		cell: cells.code(barcode),
 	},
 	description: {
 		headers: headers(

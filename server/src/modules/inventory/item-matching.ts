@@ -16,9 +16,12 @@ export interface Match {
 export const madeUpCodePrefix = "ITM";
 const madeUpCode = new RegExp(`^${madeUpCodePrefix}-\\d+$`);
 
-/** Whether a cell is what remains of a code like 007 once Excel has opened and saved a CSV file. */
-export const lostItsZeros = (cell: string, stored: string | null): boolean =>
-	stored !== null && /^0\d+$/.test(stored) && stored.replace(/^0+/, "") === cell;
+/** Whether `cell` is the digits of `stored` after a program treated them as a number: 007 as 7 or 7.0. */
+export function isReformattedNumber(cell: string, stored: string | null): boolean {
+	if (stored === null || !/^\d+$/.test(stored)) return false;
+	const digits = cell.normalize("NFKC").replace(/[.,]0+$/, "");
+	return digits === stored || digits === stored.replace(/^0+/, "");
+}
 
 const addTo = <Value>(groups: Map<string, Value[]>, key: string, value: Value) =>
 	groups.get(key)?.push(value) ?? groups.set(key, [value]);
@@ -64,7 +67,7 @@ export async function matchRows(items: readonly Listed[], rows: readonly ItemRow
 			!another &&
 			rowsByName.get(name)?.length === 1 &&
 			!codesInFile.has(nameKey(namesake.code)) &&
-			(madeUpCode.test(namesake.code) || lostItsZeros(code, namesake.code));
+			(madeUpCode.test(namesake.code) || isReformattedNumber(code, namesake.code));
 		return isSame ? { item: namesake } : { namesake };
 	}
 

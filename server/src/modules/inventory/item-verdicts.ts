@@ -5,7 +5,7 @@ import { onShelf, type QueryOf, type routes, type SupplyItem } from "@purser/con
 import { nameKey, tidyText, type Verdict } from "../../platform/spreadsheets";
 import { countMove, countProblem } from "../supplies";
 import { categoryNames, itemColumns, type ItemRow } from "./item-columns";
-import { lostItsZeros, type Match } from "./item-matching";
+import { isReformattedNumber, type Match } from "./item-matching";
 
 export const importedFields = [
 	"name",
@@ -58,7 +58,7 @@ function differs(field: Field, row: ItemRow, item: StoredItem): boolean {
 	if (cell === undefined || cell === null || cell === stored) return false;
 	if (typeof cell !== "string" || typeof stored !== "string") return true;
 	if (field === "unitCost") return Number(cell) !== Number(stored);
-	if ((field === "code" || field === "barcode") && lostItsZeros(cell, stored)) return false;
+	if ((field === "code" || field === "barcode") && isReformattedNumber(cell, stored)) return false;
 	// What a row was matched on may be spelled in any case without changing it.
 	if (field === (row.code ? "code" : "name")) return nameKey(cell) !== nameKey(stored);
 	return tidyText(cell, field === "description") !== tidyText(stored, field === "description");
@@ -67,6 +67,9 @@ function differs(field: Field, row: ItemRow, item: StoredItem): boolean {
 function changeIn(field: Field, row: ItemRow, item: StoredItem): string {
 	const [label] = itemColumns[field].headers;
 	if (field === "description") return "New description";
+	if (field === "category" && row.category) {
+		return `${label} ${categoryNames[item.category]} to ${categoryNames[row.category]}`;
+	}
 	return item[field] === null
 		? `${label} ${row[field]}`
 		: `${label} ${item[field]} to ${row[field]}`;

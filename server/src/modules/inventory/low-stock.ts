@@ -9,13 +9,18 @@ import {
 } from "@purser/contract";
 import { sql } from "kysely";
 
-import { handle, type MemberContext, type OrgContext, paginate, todayIn } from "../../platform";
+import {
+	handle,
+	type MemberContext,
+	type OrgContext,
+	paginate,
+	statement,
+	todayIn,
+} from "../../platform";
 import { exportSheet } from "../../platform/spreadsheets";
 
 /** So that the first request for a new item doesn't pass for a day's use. */
 const fewestDaysMeasured = 14;
-
-const lowItems = sql`select * from supply_items where stock <= reorder_level and not archived`;
 
 /** Recent use is that of this month and the two before, or since the item was first stocked. */
 function selectLowStock(context: OrgContext) {
@@ -23,7 +28,7 @@ function selectLowStock(context: OrgContext) {
 	const today = todayIn(context);
 	const since = `${monthsAfter(monthOf(today), -2)}-01`;
 	const low = sql<LowStockItem & { urgency: string }>`(
-		with item as (${lowItems}),
+		with item as (select * from supply_items where is_low),
 		recent as (
 			select subject_id as id, sum(qty) as used from supply_use
 			where scope_id = ${org.id} and grouped_by = 'item' and month >= ${since}
@@ -46,10 +51,14 @@ function selectLowStock(context: OrgContext) {
 	return db.selectFrom(low.as("low")).selectAll();
 }
 
-export async function lowStockAtHome({ db, actor }: MemberContext): Promise<Home> {
+const selectLowStockCount = statement(
+	() => sql<Home>`select count(*) as low_stock_count from supply_items where is_low`,
+);
+
+export async function getInventoryHome({ db, actor }: MemberContext): Promise<Home> {
 	if (!actsAs(actor, "storekeeper")) return {};
-	const counted = sql<Home>`select count(*) as low_stock_count from (${lowItems}) low`;
-	return (await counted.execute(db)).rows[0] ?? {};
+	const [home = {}] = await selectLowStockCount(db, {});
+	return home;
 }
 
 export const lowStockHandlers = [

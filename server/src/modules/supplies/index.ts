@@ -1,29 +1,23 @@
 import "./tables";
 
-import { actsAs, type Home, maxQuantity, routes } from "@purser/contract";
+import { maxQuantity, routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import {
-	conflict,
-	handle,
-	type MemberContext,
-	type OrgContext,
-	type ServerModule,
-	taken,
-} from "../../platform";
+import { conflict, handle, type OrgContext, type ServerModule, taken } from "../../platform";
 import type { RequestKind } from "../requests";
 import { takeStock } from "./approval";
+import { archivedItemHandlers } from "./archived-items";
 import { catalogHandlers } from "./catalog";
 import { countHandler } from "./counts";
 import { deliveryHandlers } from "./deliveries";
 import { describeSupplyRequest } from "./describe";
 import { handOver, release, releasePickupsOf } from "./handover";
-import { selectListedItems } from "./items";
-import { labelHandler } from "./labels";
+import { getSuppliesHome } from "./home";
 import { movementHandlers } from "./movements";
-import { pickupHandlers, pickupsAtHome } from "./pickups";
+import { pickupHandlers } from "./pickups";
 import { takeReturn } from "./returns";
 import { reversalHandler } from "./reversal";
+import { shelfListHandler } from "./shelves";
 import { submitSupplyRequest } from "./submit";
 
 export { countMove, countProblem } from "./counts";
@@ -34,13 +28,6 @@ const supplyKind: RequestKind<"supply"> = {
 	describe: describeSupplyRequest,
 	effects: { approve: takeStock, complete: handOver, release, return: takeReturn },
 };
-
-async function home(context: MemberContext): Promise<Home> {
-	const pickups = await pickupsAtHome(context);
-	if (!actsAs(context.actor, "admin")) return pickups;
-	const anyItem = await selectListedItems(context.db).select("id").limit(1).executeTakeFirst();
-	return { ...pickups, catalogIsEmpty: !anyItem };
-}
 
 async function hasRecordedCosts({ db }: OrgContext) {
 	const { rows } = await sql`
@@ -55,11 +42,12 @@ export const suppliesModule: ServerModule = {
 	name: "supplies",
 	handlers: [
 		...catalogHandlers,
+		...archivedItemHandlers,
 		...movementHandlers,
 		...deliveryHandlers,
 		...pickupHandlers,
 		countHandler,
-		labelHandler,
+		shelfListHandler,
 		reversalHandler,
 		handle(routes.createSupplyRequest, (call) => submitSupplyRequest(call, call.body)),
 	],
@@ -75,7 +63,7 @@ export const suppliesModule: ServerModule = {
 		pickup_code_taken: conflict("busy", "That didn't go through. Try again."),
 	},
 	fileReaders: { supplyItem: () => true },
-	home,
+	home: getSuppliesHome,
 	onMemberLeft: releasePickupsOf,
 	hasRecordedMoney: hasRecordedCosts,
 };

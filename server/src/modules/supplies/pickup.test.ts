@@ -48,6 +48,33 @@ test("the queue lists what was approved, in shelf order", async () => {
 	expect(await holding(items[2])).toEqual([]);
 });
 
+test("the queue is searched by request number in any spelling", async () => {
+	const { id, number } = await approved(mei, [await addItem("Paper", 9), 1]);
+	const digits = number.replace("SUP-", "");
+	for (const q of [number, `sup ${digits}`, digits, String(Number(digits))]) {
+		expect((await tomas.listSupplyPickups({ query: { q } })).items, q).toMatchObject([{ id }]);
+	}
+});
+
+test("the queue is searched by part of the requester's name", async () => {
+	const paper = await addItem("Paper", 9);
+	const zoe = await hire({ name: "Zoë Brandt", departmentId: assembly.id });
+	const { id } = await approved(zoe, [paper, 1]);
+	await approved(mei, [paper, 1]);
+	expect((await tomas.listSupplyPickups({ query: { q: "zoe" } })).items).toMatchObject([{ id }]);
+});
+
+test("Home lists a pickup for its requester, and counts it for the storekeeper", async () => {
+	const org = await staffedOrg(server);
+	const request = await org.ask(org.mei, [await org.addItem("Paper", 9), 1]);
+	await org.daniel.approveRequest({ params: request });
+
+	const requesterHome = await org.mei.getHome();
+	expect(requesterHome.readyForPickup).toEqual((await org.mei.listRequests()).items);
+	expect(requesterHome).not.toHaveProperty("pickupsWaiting");
+	expect(await org.tomas.getHome()).toMatchObject({ readyForPickup: [], pickupsWaiting: 1 });
+});
+
 test("handing over fewer needs a reason, and puts the rest back", async () => {
 	const gloves = await addItem("Gloves", 10);
 	const params = await approved(mei, [gloves, 4]);

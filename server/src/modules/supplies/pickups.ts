@@ -1,11 +1,10 @@
 import {
-	actsAs,
-	type Home,
 	inShelfOrder,
 	type QueryOf,
 	type Routes,
 	routes,
 	type SupplyPickup,
+	workflows,
 } from "@purser/contract";
 import { sql } from "kysely";
 
@@ -13,7 +12,6 @@ import {
 	conflict,
 	handle,
 	matchesSearch,
-	type MemberContext,
 	type OrgDb,
 	paginate,
 	Refusal,
@@ -21,19 +19,17 @@ import {
 } from "../../platform";
 import { selectRequests } from "../requests";
 
-const pickupsOnHome = 3;
+// Both repeat the predicate of a partial index on requests, so that the planner can use it.
+export const isAwaitingPickup = sql<boolean>`r.kind = 'supply' and r.waiting and r.status = 'approved'`;
+const isCollected = sql<boolean>`r.kind = 'supply' and not r.waiting and r.status = 'completed'`;
 
-// Each is spelled as its index on requests is.
-const views = {
-	waiting: sql<boolean>`r.kind = 'supply' and r.waiting and r.status = 'approved'`,
-	collected: sql<boolean>`r.kind = 'supply' and not r.waiting and r.status = 'completed'`,
-};
+const maxRequesterCount = 100;
 
 type PickupQuery = QueryOf<Routes["listSupplyPickups"]>;
 
 /** By default, every request whose goods wait on the shelf. */
 export function selectPickups(db: OrgDb, { view = "waiting", itemId }: Partial<PickupQuery> = {}) {
-	const pickups = selectRequests(db).where(views[view]);
+	const pickups = selectRequests(db).where(view === "waiting" ? isAwaitingPickup : isCollected);
 	if (!itemId) return pickups;
 	return pickups.where(sql<boolean>`exists (
 		select from supply_lines
@@ -51,12 +47,29 @@ const goods = sql<SupplyPickup["lines"]>`(
 	from supply_lines line join supply_items item on item.id = line.item_id
 	where line.request_id = r.id and coalesce(handed_qty, approved_qty) > 0)`.as("lines");
 
+/** Matches a request number, with or without its prefix and zeros, or else the requester's name. */
+async function buildSearchCondition(db: OrgDb, searchText: string | undefined) {
+	if (!searchText) return sql<boolean>`true`;
+	const { prefix } = workflows.supply;
+	const digits = new RegExp(`^(?:${prefix})?[- ]?0*(\\d+)$`, "i").exec(searchText)?.[1];
+	if (digits) return sql<boolean>`r.number = ${`${prefix}-${digits.padStart(4, "0")}`}`;
+
+	const requesters = await db
+		.selectFrom("members")
+		.select("id")
+		.where(matchesSearch("search", searchText))
+		.limit(maxRequesterCount + 1)
+		.execute();
+	// A common name fills a page from the newest requests. A rare one needs the requester index.
+	return requesters.length > maxRequesterCount
+		? matchesSearch("requester.search", searchText)
+		: sql<boolean>`r.requester_id = any (${requesters.map(({ id }) => id)})`;
+}
+
 async function listPickups(db: OrgDb, query: PickupQuery) {
 	const matching = selectPickups(db, query)
 		.select([since, goods])
-		.where((eb) =>
-			eb.or([matchesSearch("r.search", query.q), matchesSearch("requester.search", query.q)]),
-		);
+		.where(await buildSearchCondition(db, query.q));
 	const direction = query.view === "waiting" ? "asc" : "desc";
 	const { items, nextCursor } = await paginate(matching, query, ["r.createdAt", "r.id"], direction);
 	return {
@@ -75,20 +88,6 @@ async function findPickup(db: OrgDb, code: string) {
 	const why =
 		request.status === "completed" ? "has already been picked up" : "is not waiting for pickup";
 	throw conflict("wrong_status", `${request.number} ${why}.`);
-}
-
-export async function pickupsAtHome({ db, actor }: MemberContext): Promise<Home> {
-	const readyForPickup = await selectPickups(db)
-		.where("r.requesterId", "=", actor.id)
-		.orderBy("r.createdAt")
-		.limit(pickupsOnHome)
-		.execute();
-	if (!actsAs(actor, "storekeeper")) return { readyForPickup };
-	const { count } = await selectPickups(db)
-		.clearSelect()
-		.select(sql<number>`count(*)`.as("count"))
-		.executeTakeFirstOrThrow();
-	return { readyForPickup, pickupsWaiting: count };
 }
 
 export const pickupHandlers = [

@@ -24,6 +24,7 @@ declare module "../../platform/database" {
 			archived: Generated<boolean>;
 			search: GeneratedAlways<string>;
 			codeKey: GeneratedAlways<string>;
+			shelfKey: GeneratedAlways<string>;
 		};
 		supplyRequests: { requestId: string; reason: string; pickupCode: string };
 		supplyLines: {
