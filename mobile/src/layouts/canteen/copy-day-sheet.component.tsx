@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { DayField, FormSheet, RecordField, showDone, useRouteForm } from "../../components";
 import { formatLongDay } from "../../locales/format";
-import { useToday } from "./use-today";
+import { useOrgToday } from "../../store/use-org-today";
 
 const dishesNamed = 3;
 
@@ -44,7 +44,7 @@ export function CopyDaySheet({ to, onClose }: { to: string; onClose: () => void 
 					empty: { icon: "content-copy", title: t("empty"), text: t("emptyHint") },
 				}}
 			/>
-			<DayField form={form} name="to" label={t("to")} min={useToday()} />
+			<DayField form={form} name="to" label={t("to")} min={useOrgToday()} />
 		</FormSheet>
 	);
 }

@@ -7,8 +7,13 @@ import { joinParts } from "../../locales/format";
 import { MealRow } from "./meal-row.component";
 import { ReserveToggle } from "./reserve-toggle.component";
 
+interface MenuCardProps {
+	menu: Menu;
+	reloadMenus: () => Promise<unknown>;
+}
+
 /** A meal as a diner sees it. */
-export function MenuCard({ menu }: { menu: Menu }) {
+export function MenuCard({ menu, reloadMenus }: MenuCardProps) {
 	const { t } = useTranslation("canteen");
 	const money = useMoney();
 	return (
@@ -21,7 +26,7 @@ export function MenuCard({ menu }: { menu: Menu }) {
 					subtitle={joinParts(Number(dish.price) > 0 ? money(dish.price) : t("free"), dish.note)}
 					trailing={
 						menu.open ? (
-							<ReserveToggle dish={dish} />
+							<ReserveToggle dish={dish} reloadMenus={reloadMenus} />
 						) : (
 							dish.reserved && <Chip tone="done" label={t("reserved")} />
 						)

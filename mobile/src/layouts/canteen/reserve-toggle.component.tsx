@@ -9,14 +9,20 @@ import { selectOnline } from "../../store/connection.slice";
 import { useAppSelector } from "../../store/store";
 import { useAction } from "../../store/use-action";
 
+interface ReserveToggleProps {
+	dish: Dish;
+	/** The toggle stays busy until this resolves, so that it never shows the previous state. */
+	reloadMenus: () => Promise<unknown>;
+}
+
 /** One tap reserves the dish, and another cancels. */
-export function ReserveToggle({ dish: { id, name, reserved } }: { dish: Dish }) {
+export function ReserveToggle({ dish: { id, name, reserved }, reloadMenus }: ReserveToggleProps) {
 	const { t } = useTranslation("canteen");
 	const styles = useStyleSheet(themedStyles);
 	const colors = useColors();
 	const online = useAppSelector(selectOnline);
-	const reserve = useAction(routes.reserveDish);
-	const cancel = useAction(routes.cancelDishReservation);
+	const reserve = useAction(routes.reserveDish, { onDone: reloadMenus });
+	const cancel = useAction(routes.cancelDishReservation, { onDone: reloadMenus });
 	const busy = reserve.busy || cancel.busy;
 	const ink = reserved ? "onDone" : online ? "primary" : "hint";
 

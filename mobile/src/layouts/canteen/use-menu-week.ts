@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { formatLongDay, joinParts } from "../../locales/format";
 import { useList } from "../../store/queries";
-import { useToday } from "./use-today";
+import { useOrgToday } from "../../store/use-org-today";
 
 const daysPerWeek = 7;
 
 /** Seven days with their menus, starting today until the person steps to another week. */
 export function useMenuWeek() {
-	const { t } = useTranslation("canteen");
-	const today = useToday();
+	const { t } = useTranslation();
+	const today = useOrgToday();
 	const [weeksAhead, setWeeksAhead] = useState(0);
 	const from = daysAfter(today, weeksAhead * daysPerWeek);
 	const to = daysAfter(from, daysPerWeek - 1);

@@ -1,7 +1,5 @@
 export const canteen = {
 	title: "Canteen",
-	today: "Today",
-	tomorrow: "Tomorrow",
 	previousWeek: "Previous week",
 	nextWeek: "Next week",
 	week: "{{from}} to {{to}}",
@@ -42,7 +40,7 @@ export const canteen = {
 	form: {
 		create: "Create menu",
 		new: "New menu",
-		edit: "Menu",
+		edit: "Edit menu",
 		publish: "Publish menu",
 		published: "Menu published",
 		saved: "Menu saved",

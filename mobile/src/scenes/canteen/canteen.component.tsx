@@ -39,7 +39,7 @@ export function CanteenScene({ navigation }: SceneProps<"Canteen">) {
 				.map(({ date, title, menus }) => (
 					<Section key={date} title={title}>
 						{menus.map((menu) => (
-							<MenuCard key={menu.id} menu={menu} />
+							<MenuCard key={menu.id} menu={menu} reloadMenus={list.reload} />
 						))}
 					</Section>
 				))}

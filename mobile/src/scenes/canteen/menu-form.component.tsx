@@ -5,11 +5,11 @@ import { Card, ChoiceField, DayField, Loaded, TimeField, useRecordForm } from ".
 import { RecordFormScreen, useLeaveWith } from "../../components/records";
 import { blankDish, DishFields } from "../../layouts/canteen/dish-fields.component";
 import { mealIcons } from "../../layouts/canteen/meal-row.component";
-import { useToday } from "../../layouts/canteen/use-today";
 import { formatLongDay } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
+import { useOrgToday } from "../../store/use-org-today";
 
 /** Without the totals, so that a reservation that arrives meanwhile doesn't disturb the form. */
 const valuesOf = ({ date, meal, cutOff, cutOffDaysBefore, dishes }: Menu) => ({
@@ -23,7 +23,7 @@ const valuesOf = ({ date, meal, cutOff, cutOffDaysBefore, dishes }: Menu) => ({
 function MenuForm({ menu, date }: { menu?: Menu; date?: string }) {
 	const { t } = useTranslation(["canteen", "common"]);
 	const { timeZone } = useMembership().org;
-	const today = useToday();
+	const today = useOrgToday();
 	const leaveWith = useLeaveWith();
 	const form = useRecordForm(
 		{ create: routes.createMenu, update: routes.updateMenu },

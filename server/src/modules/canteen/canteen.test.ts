@@ -130,6 +130,16 @@ describe("publishing", () => {
 		expect(await mailTo(mei)).toEqual([expect.stringContaining("at 6.00 EUR")]);
 	});
 
+	test("changing a dish's note notifies those who reserved it", async () => {
+		const { cook, mei, menu, curry } = await canteen();
+		await mei.reserveDish({ params: curry });
+		await cook.updateMenu({
+			params: menu,
+			body: { dishes: [{ ...curry, note: "Contains nuts" }] },
+		});
+		expect(await mailTo(mei)).toEqual([expect.stringContaining("Katsu curry (Contains nuts)")]);
+	});
+
 	test("a reserved menu can't move, a served one can't change, and none can take another's dish", async () => {
 		const { cook, mei, menu, curry } = await canteen();
 		await mei.reserveDish({ params: curry });

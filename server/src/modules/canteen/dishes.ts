@@ -5,17 +5,27 @@ import { format, parseISO } from "date-fns";
 import { sql } from "kysely";
 
 import { exactAmount, invalid, type OrgContext } from "../../platform";
+import { spellAmount } from "../accounts";
 import { notify } from "../notifications";
 
 type SavedMenu = Pick<Menu, "id" | "date" | "meal" | "dishes">;
-type DishOffer = Pick<Dish, "id" | "name" | "price">;
+type UpdatedDish = Pick<Dish, "id" | "name" | "price" | "note">;
 
-/** Tells those who reserved a dish that it is gone, or no longer what they chose. */
-async function tellDiners(context: OrgContext, menu: SavedMenu, offered: readonly DishOffer[]) {
+function describeDish({ org }: OrgContext, { name, note, price }: UpdatedDish): string {
+	return `${note ? `${name} (${note})` : name}, at ${spellAmount(org, price)}`;
+}
+
+/** Notifies those who reserved a dish that was removed, or whose name, price or note changed. */
+async function notifyDiners(
+	context: OrgContext,
+	menu: SavedMenu,
+	updatedDishes: readonly UpdatedDish[],
+) {
 	const meal = `${menu.meal} on ${format(parseISO(menu.date), "EEEE d MMMM")}`;
 	for (const dish of menu.dishes) {
-		const offer = offered.find(({ id }) => id === dish.id);
-		if (!dish.total || (offer?.name === dish.name && offer.price === dish.price)) continue;
+		const updatedDish = updatedDishes.find(({ id }) => id === dish.id);
+		const description = updatedDish && describeDish(context, updatedDish);
+		if (!dish.total || description === describeDish(context, dish)) continue;
 		await notify(context, {
 			topic: "yourRequests",
 			to: context.db
@@ -23,8 +33,8 @@ async function tellDiners(context: OrgContext, menu: SavedMenu, offered: readonl
 				.select("memberId")
 				.where("dishId", "=", dish.id),
 			subject: `Your ${meal} has changed`,
-			text: offer
-				? `You reserved ${dish.name} for ${meal}. It is now ${offer.name}, at ${offer.price} ${context.org.currency}.`
+			text: description
+				? `You reserved ${dish.name} for ${meal}. It is now ${description}.`
 				: `${dish.name} is no longer offered for ${meal}, so your reservation is cancelled.`,
 		});
 	}
@@ -49,11 +59,12 @@ export async function saveDishes(
 			...dish,
 			id: id ?? randomUUID(),
 			position,
+			note: dish.note ?? null,
 			price: exactAmount(org, price, `dishes.${position}.price`),
 		};
 	});
 
-	await tellDiners(context, menu, dishes);
+	await notifyDiners(context, menu, dishes);
 	await db
 		.deleteFrom("dishes")
 		.where(sql<boolean>`id = any (${[...unclaimedIds]})`)

@@ -28,8 +28,7 @@ const selectMenus = ({ db, actor }: MemberContext) =>
 				select json_agg(json_build_object(
 					'id', d.id, 'name', d.name, 'note', d.note, 'price', d.price::text,
 					'reserved', (select count(*) > 0 from dish_reservations where dish_id = d.id and member_id = ${actor.id}),
-					'total', case when ${actsAs(actor, ...kitchenRoles)} then
-						(select count(*) from dish_reservations where dish_id = d.id) end
+					'total', case when ${actsAs(actor, ...kitchenRoles)} then d.reservation_count end
 				) order by d.position)
 				from dishes d where d.menu_id = m.id)`.as("dishes"),
 		);

@@ -1,7 +1,15 @@
 import type { Home, Menu } from "@purser/contract";
 import { sql } from "kysely";
 
-import { conflict, found, type MemberContext, type OrgContext, todayIn } from "../../platform";
+import {
+	conflict,
+	found,
+	type MemberContext,
+	type OrgContext,
+	type Slots,
+	statement,
+	todayIn,
+} from "../../platform";
 import { readMenu } from "./menus";
 
 /** Reserves or cancels. Doing either twice is the same as doing it once. */
@@ -11,7 +19,7 @@ export async function setReserved(
 	reserved: boolean,
 ): Promise<Menu> {
 	const { db, actor } = context;
-	// Shared, so that diners wait only for the kitchen's edits and never for each other.
+	// The share lock blocks menu edits until this transaction ends, but not other reservations.
 	const locked = await db
 		.selectFrom("dishes")
 		.innerJoin("menus", "menus.id", "dishes.menuId")
@@ -32,7 +40,7 @@ export async function setReserved(
 	if (reserved) {
 		await db
 			.insertInto("dishReservations")
-			.values(reservation)
+			.values({ ...reservation, date: menu.date })
 			.onConflict((existing) => existing.doNothing())
 			.execute();
 	} else {
@@ -44,17 +52,35 @@ export async function setReserved(
 	return readMenu(context, menu.id);
 }
 
-const isUpcomingFor = (context: OrgContext, memberId: string) =>
-	sql<boolean>`member_id = ${memberId} and dish_id = any (array(
-		select d.id from menus m join dishes d on d.menu_id = m.id where m.date >= ${todayIn(context)}))`;
+const selectReservationCount = statement(
+	(db, { memberId, today }: Slots<{ memberId: string; today: string }>) =>
+		db
+			.selectFrom("dishReservations")
+			.select(sql<number>`count(*)`.as("dishesReserved"))
+			.where("memberId", "=", memberId)
+			.where("date", ">=", today),
+);
 
-export const countReservations = (context: MemberContext): Promise<Home> =>
-	context.db
-		.selectFrom("dishReservations")
-		.select(sql<number>`count(*)`.as("dishesReserved"))
-		.where(isUpcomingFor(context, context.actor.id))
-		.executeTakeFirstOrThrow();
+export async function countReservations(context: MemberContext): Promise<Home> {
+	const values = { memberId: context.actor.id, today: todayIn(context) };
+	const [home = {}] = await selectReservationCount(context.db, values);
+	return home;
+}
 
 export async function releaseReservations(context: OrgContext, memberId: string): Promise<void> {
-	await context.db.deleteFrom("dishReservations").where(isUpcomingFor(context, memberId)).execute();
+	const { db } = context;
+	const today = todayIn(context);
+	// Deleting updates the dishes' counts, and dishes are locked only after their menu.
+	await db
+		.selectFrom("menus")
+		.select("id")
+		.where("date", ">=", today)
+		.orderBy("id")
+		.forShare()
+		.execute();
+	await db
+		.deleteFrom("dishReservations")
+		.where("memberId", "=", memberId)
+		.where("date", ">=", today)
+		.execute();
 }

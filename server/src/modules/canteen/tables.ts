@@ -19,6 +19,6 @@ declare module "../../platform/database" {
 			note: string | null;
 			price: string;
 		};
-		dishReservations: { dishId: string; memberId: string };
+		dishReservations: { dishId: string; memberId: string; date: string };
 	}
 }
