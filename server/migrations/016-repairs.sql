@@ -21,3 +21,7 @@ create table repairs (
 );
 create index on repairs (org_id, done_at, request_id);
 call isolate('repairs');
+
+-- Home and the job list read only repairs, which are a small share of all requests.
+create index open_repair_requests on requests (org_id, created_at, id) where waiting and kind = 'repair';
+create index repair_requests_by_requester on requests (org_id, requester_id) where kind = 'repair';

@@ -63,14 +63,37 @@ test("a payment whose answer is lost is taken once", async ({
 	expect((await mei.getMyAccount()).balance).toBe("70.00");
 });
 
-test("Report repair starts with the resident's building and room", async ({ server, openApp }) => {
+test("Report repair fills in the resident's building, area and room", async ({
+	server,
+	openApp,
+}) => {
 	const { admin, building, mei, addRoom } = await housedOrg(server);
-	await admin.createArea({ body: { buildingId: building.id, name: "Bedrooms" } });
+	await admin.createArea({
+		body: { buildingId: building.id, name: "Bedrooms", points: ["Room 204"] },
+	});
+	await admin.createArea({ body: { buildingId: building.id, name: "Basement" } });
 	await addRoom("204", 1, mei);
 	const page = await openApp(mei, "/dormitory");
 	await text(page, "Report repair").click();
 	await expect(button(page, "Building: Quayside")).toBeVisible();
-	await expect(page.locator("input[value='Room 204']")).toBeVisible();
+	await expect(button(page, "Area: Bedrooms")).toBeVisible();
+	await expect(button(page, "Point: Room 204")).toBeVisible();
+});
+
+test("an admin pays a former member's bill from that member's account", async ({
+	server,
+	openApp,
+}) => {
+	const { admin, mei, addRoom, bill, topUp } = await housedOrg(server);
+	const { id } = await bill(mei, await addRoom("204", 1, mei), "30");
+	await topUp(mei, "100");
+	await admin.deactivateMember({ params: mei });
+
+	const page = await openApp(admin, `/dormitory/bills/${id}`);
+	await button(page, "Pay from their account").click();
+	await button(sheet(page), "Pay").click();
+	await expect(text(page, "PAY-0001")).toBeVisible();
+	expect((await admin.getStaffAccount({ params: mei })).balance).toBe("70.00");
 });
 
 test("staff create a room, fill it, and move someone out", async ({

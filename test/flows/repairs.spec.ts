@@ -10,6 +10,16 @@ async function confirm(page, name) {
 	await expect(sheet(page)).toHaveCount(0);
 }
 
+/** Switches to another app and back, which refetches the screen without waiting for its poll. */
+async function refocusApp(page) {
+	for (const visibilityState of ["hidden", "visible"]) {
+		await page.evaluate((value) => {
+			Object.defineProperty(document, "visibilityState", { value, configurable: true });
+			document.dispatchEvent(new Event("visibilitychange"));
+		}, visibilityState);
+	}
+}
+
 test("acceptance 12: a failed payment leaves the repair accepted with Retry, which works after a top-up", async ({
 	server,
 	openApp,
@@ -72,23 +82,23 @@ test("a repair goes from a report with a photo, through two quotes, to its ratin
 	await button(technician, "Send quote").click();
 	await expect(text(technician, "The organisation pays")).toBeVisible();
 
-	await approver.reload();
+	await refocusApp(approver);
 	await button(approver, "Decline").click();
 	await field(sheet(approver), "Reason").fill("The motor is new");
 	await button(sheet(approver), "Decline").click();
 	await expect(text(approver, "Awaiting quote")).toBeVisible();
 
-	await technician.reload();
+	await refocusApp(technician);
 	await expect(text(technician, "Daniel Okafor declined the last quote")).toBeVisible();
 	await button(technician, "Write quote").click();
 	await button(technician, "Remove item 1").click();
 	await button(technician, "Send quote").click();
 	await expect(button(technician, "Change quote")).toBeVisible();
 
-	await approver.reload();
+	await refocusApp(approver);
 	await expect(text(approver, "€62.50")).toHaveCount(2);
 	await confirm(approver, "Accept");
-	await technician.goto("/repairs/jobs");
+	await technician.goBack();
 	await text(technician, "Ready to fix").click();
 	await confirm(technician, "Mark as done");
 	await technician.goBack();

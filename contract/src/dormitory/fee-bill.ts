@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { day, instant, money, monthsAfter } from "../core";
+import { actsAs, day, instant, money, monthsAfter, type Role } from "../core";
 
 export const feeKinds = ["property", "water", "power"] as const;
 export type FeeKind = (typeof feeKinds)[number];
@@ -15,6 +15,8 @@ export const feeBill = z.object({
 	roomNumber: z.string(),
 	memberId: z.string(),
 	memberName: z.string(),
+	/** False once the member has left. An admin can then pay the bill from their staff account. */
+	memberActive: z.boolean(),
 	kind: z.enum(feeKinds),
 	period: z.string(),
 	amount: money,
@@ -27,6 +29,10 @@ export const feeBill = z.object({
 	share: z.object({ nights: z.number(), roomNights: z.number(), roomAmount: money }).nullable(),
 });
 export type FeeBill = z.infer<typeof feeBill>;
+
+/** A former member can't sign in, so an admin pays their last bills from their staff account. */
+export const canPayFee = (actor: { id: string; roles: Role[] }, bill: FeeBill): boolean =>
+	bill.memberActive ? bill.memberId === actor.id : actsAs(actor, "admin");
 
 /** The bills that are neither paid nor voided, and the overdue ones among them. */
 export const outstandingFees = z.object({

@@ -84,7 +84,8 @@ export const feeRoutes = {
 	payFee: route({
 		method: "POST",
 		path: "/fees/:id/pay",
-		summary: "Pay one's own bill from the staff account. With `amount`, only if it is still that",
+		summary:
+			"Pay one's own bill, or as an admin a former member's, from its member's staff account. With `amount`, only if the bill still has that amount",
 		...forResidents,
 		body: z.object({ amount: positiveMoneyInput.optional() }),
 		response: feeBill,

@@ -4,7 +4,14 @@ import { feeRoutes } from "./fees";
 import { dormRoomRoutes } from "./rooms";
 import { dormStayRoutes } from "./stays";
 
-export { type FeeBill, feeDueOn, type FeeKind, feeKinds, type OutstandingFees } from "./fee-bill";
+export {
+	canPayFee,
+	type FeeBill,
+	feeDueOn,
+	type FeeKind,
+	feeKinds,
+	type OutstandingFees,
+} from "./fee-bill";
 export { type DormRoom, dormRoomInput } from "./rooms";
 export { splitByNights } from "./split";
 export type { DormStay } from "./stays";
@@ -13,7 +20,7 @@ export const dormitoryRoutes = { ...dormRoomRoutes, ...dormStayRoutes, ...feeRou
 
 export const dormitoryHome = z.object({
 	ownFees: z.object({ count: z.number(), overdueCount: z.number() }),
-	/** Everyone's overdue bills, for those who run the dormitory. */
+	/** All members' overdue bills, counted up to 100. Only for service staff and admins. */
 	overdueFeeCount: z.number(),
 });
 export { dormitoryStaff } from "./access";

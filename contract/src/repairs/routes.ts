@@ -83,5 +83,5 @@ export const repairRoutes = {
 export const repairsHome = z.object({
 	/** How many jobs wait for the caller's quote or work. */
 	repairJobs: z.number(),
-	repairsToRate: z.array(requestSummary),
+	repairsToRate: z.array(requestSummary.pick({ id: true, title: true })),
 });

@@ -100,7 +100,7 @@ export function EntrySheet({ entry, onRefund, onClose }: EntrySheetProps) {
 					[t("entry.reference"), entry.reference],
 					[t("entry.payrollReference"), entry.payrollReference],
 					[t("common:date"), `${formatDay(entry.at)}, ${formatTime(entry.at)}`],
-					[t("entry.recordedBy"), entry.kind !== "payment" && entry.recordedByName],
+					[t("entry.recordedBy"), entry.recordedByName],
 					[t("entry.refunded"), refunded && refunded.gt(0) && money(refunded.toFixed())],
 					[t("entry.balanceAfter"), money(entry.balanceAfter)],
 				]}

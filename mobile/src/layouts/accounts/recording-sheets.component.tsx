@@ -24,6 +24,7 @@ const cashRoutes = { topUp: routes.topUpAccount, payout: routes.payOutBalance };
 export function CashSheet(props: AccountSheetProps & { kind: keyof typeof cashRoutes }) {
 	const { account, kind, onClose } = props;
 	const { t } = useTranslation("accounts");
+	const money = useMoney();
 	const form = useRouteForm(cashRoutes[kind], {
 		params: { id: account.id },
 		defaults: { amount: "", note: "" },
@@ -37,7 +38,12 @@ export function CashSheet(props: AccountSheetProps & { kind: keyof typeof cashRo
 			submitLabel={t(`${kind}.submit`)}
 			onClose={onClose}
 		>
-			<MoneyField form={form} name="amount" label={t("amount")} />
+			<MoneyField
+				form={form}
+				name="amount"
+				label={t("amount")}
+				hint={t("currentBalance", { balance: money(account.balance) })}
+			/>
 			<TextField form={form} name="note" label={t("note")} />
 		</FormSheet>
 	);

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { ChoiceField, type Form, MoneyField, MonthField, RecordField } from "../../components";
 import { useRecord } from "../../store/queries";
+import { useOrgToday } from "../../store/use-org-today";
 import { payableIcons } from "../accounts/payable-icons";
-import { useOrgToday } from "./room-rows.component";
 
 type Terms = Pick<FeeBill, "roomId" | "kind" | "period" | "amount">;
 

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { color, radius, touchTarget } from "../../app/app-theme";
-import { RowCard, Sheet, Text, Touchable } from "../../components";
+import { Button, RowCard, Sheet, Text, Touchable } from "../../components";
 import { PayButton, useMoney } from "../../components/payment";
 import { formatDay } from "../../locales/format";
 import { billName, BillRow } from "./bill-row.component";
 
 /** One of the resident's own unpaid bills. Pay asks once more, in a sheet that names the amount. */
 export function DueBill({ bill }: { bill: FeeBill }) {
-	const { t } = useTranslation("dormitory");
+	const { t } = useTranslation(["dormitory", "common"]);
 	const styles = useStyleSheet(themedStyles);
 	const money = useMoney();
 	const [paying, setPaying] = useState(false);
@@ -49,6 +49,7 @@ export function DueBill({ bill }: { bill: FeeBill }) {
 						amount={bill.amount}
 						onPaid={() => setPaying(false)}
 					/>
+					<Button look="ghost" label={t("common:back")} onPress={() => setPaying(false)} />
 				</Sheet>
 			)}
 		</>

@@ -1,13 +1,10 @@
-import { dayIn, type DormRoom, type DormStay } from "@purser/contract";
+import { type DormRoom, type DormStay } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { Avatar, Chip, Row } from "../../components";
 import { formatDay, joinParts } from "../../locales/format";
 import { useOpen } from "../../navigation/stack-params";
-import { useMembership } from "../../store/session";
-
-/** Today on the organisation's calendar, by which people move in and out. */
-export const useOrgToday = () => dayIn(useMembership().org.timeZone, new Date());
+import { useOrgToday } from "../../store/use-org-today";
 
 export function useStayText({ moveIn, moveOut }: Pick<DormStay, "moveIn" | "moveOut">): string {
 	const { t } = useTranslation("dormitory");

@@ -5,22 +5,32 @@ import { useTranslation } from "react-i18next";
 
 import { type Form, RecordField } from "../../components";
 import { BuildingField, placeIcons } from "../../components/places";
-import { useList, useRecord } from "../../store/queries";
+import { type ItemOf, useList, useRecord } from "../../store/queries";
 import { PointField } from "./point-field.component";
+
+/** The building's only area, or else its only area that lists `point`. */
+function findImpliedArea(areas: ItemOf<Routes["listAreas"]>[], point: string) {
+	const candidates =
+		areas.length === 1 ? areas : areas.filter(({ points }) => points.includes(point));
+	return candidates.length === 1 ? candidates[0] : undefined;
+}
 
 /** Building, then area, then point. Each narrows the next. */
 export function WhereFields({ form }: { form: Form<InputOf<Routes["createRepair"]>["body"]> }) {
 	const { t } = useTranslation(["repairs", "places"]);
 	const { control, getValues, setValue } = form.fields;
-	const [buildingId, areaId] = useWatch({ control, name: ["buildingId", "areaId"] });
+	const [buildingId, areaId, point] = useWatch({
+		control,
+		name: ["buildingId", "areaId", "point"],
+	});
 	const areas = useList(routes.listAreas, { query: { buildingId } }).data;
 	const areaQuery = useRecord(routes.getArea, { params: { id: areaId }, skip: !areaId });
 	const area = areas?.find(({ id }) => id === areaId) ?? areaQuery.data;
 
-	const onlyAreaId = buildingId && areas?.length === 1 ? areas[0]?.id : undefined;
+	const impliedAreaId = buildingId && !areaId ? findImpliedArea(areas ?? [], point)?.id : undefined;
 	useEffect(() => {
-		if (onlyAreaId) setValue("areaId", onlyAreaId, { shouldValidate: true });
-	}, [onlyAreaId, setValue]);
+		if (impliedAreaId) setValue("areaId", impliedAreaId, { shouldValidate: true });
+	}, [impliedAreaId, setValue]);
 
 	// A point that was typed or handed in may hold for the next area too, so it stays.
 	function dropListedPoint() {

@@ -2,6 +2,7 @@ export const accounts = {
 	title: "Staff account",
 	linkHint: "Your balance and statement",
 	balance: "Balance",
+	currentBalance: "The balance is {{balance}}.",
 	creditOf: "Credit limit {{limit}}",
 	howItWorks:
 		"Dormitory bills and repairs are paid from this account. To top it up, ask an administrator.",

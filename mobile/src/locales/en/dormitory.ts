@@ -15,6 +15,14 @@ export const dormitory = {
 		text: "Once service staff move you in, your room and its bills appear here.",
 		manage: "Manage rooms",
 	},
+	formerMember: {
+		title: "{{name}} has left",
+		hint: "An admin can pay this bill from their staff account.",
+		adminHint: "See or top up their staff account",
+		pay: "Pay from their account",
+		payTitle: "Pay {{amount}}?",
+		payText: "It is taken from the staff account of {{name}}.",
+	},
 	status: { unpaid: "Unpaid", overdue: "Overdue", paid: "Paid", voided: "Voided" },
 	office: {
 		title: "Rooms and bills",

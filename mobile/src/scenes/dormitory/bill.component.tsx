@@ -1,4 +1,4 @@
-import { dormitoryStaff, type FeeBill, routes } from "@purser/contract";
+import { canPayFee, dormitoryStaff, type FeeBill, routes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +10,8 @@ import {
 	Inline,
 	Loaded,
 	RemoveSheet,
+	Row,
+	RowCard,
 	ScrollScreen,
 	Text,
 } from "../../components";
@@ -17,6 +19,7 @@ import { PayButton, useMoney } from "../../components/payment";
 import { Facts } from "../../layouts/accounts/facts.component";
 import { payableIcons } from "../../layouts/accounts/payable-icons";
 import { billName, BillStatus, isOutstanding } from "../../layouts/dormitory/bill-row.component";
+import { FormerMemberPayment } from "../../layouts/dormitory/former-member-payment.component";
 import { formatDay } from "../../locales/format";
 import { type SceneProps, useOpen } from "../../navigation/stack-params";
 import { type Query, useRecord } from "../../store/queries";
@@ -32,9 +35,14 @@ function BillScreen({ bill, query }: { bill: FeeBill; query: Query<unknown> }) {
 	const params = { id: bill.id };
 	const name = billName(bill);
 
-	const pay = isOutstanding(bill) && bill.memberId === membership.member.id && (
-		<PayButton route={routes.payFee} params={params} amount={bill.amount} onPaid={query.reload} />
-	);
+	const canPay = isOutstanding(bill) && canPayFee(membership.member, bill);
+	const pay =
+		canPay &&
+		(bill.memberActive ? (
+			<PayButton route={routes.payFee} params={params} amount={bill.amount} onPaid={query.reload} />
+		) : (
+			<FormerMemberPayment bill={bill} />
+		));
 	const amend = isOutstanding(bill) && isFor(membership, { roles: dormitoryStaff }) && (
 		<ButtonRow>
 			<Button
@@ -67,6 +75,16 @@ function BillScreen({ bill, query }: { bill: FeeBill; query: Query<unknown> }) {
 					<BillStatus bill={bill} />
 				</Inline>
 			</Card>
+			{isOutstanding(bill) && !bill.memberActive && (
+				<RowCard>
+					<Row
+						icon="wallet-outline"
+						title={t("formerMember.title", { name: bill.memberName })}
+						subtitle={t(canPay ? "formerMember.adminHint" : "formerMember.hint")}
+						onPress={canPay ? () => open(["StaffAccount", { id: bill.memberId }]) : undefined}
+					/>
+				</RowCard>
+			)}
 			<Card>
 				<Facts
 					facts={[

@@ -2,7 +2,16 @@ import { routes } from "@purser/contract";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ButtonRow, Loaded, Row, RowCard, ScrollScreen, Section } from "../../components";
+import {
+	Button,
+	ButtonRow,
+	Loaded,
+	Pending,
+	Row,
+	RowCard,
+	ScrollScreen,
+	Section,
+} from "../../components";
 import { BillRow } from "../../layouts/dormitory/bill-row.component";
 import { NewBillMenu } from "../../layouts/dormitory/new-bill-menu.component";
 import { FreeBeds, StayRow } from "../../layouts/dormitory/room-rows.component";
@@ -35,6 +44,7 @@ export function RoomScene({ route: { params }, navigation }: SceneProps<"DormRoo
 	const pastStays = useList(routes.listDormStays, { params, query: { when: "past", limit: 10 } });
 	const bills = useList(routes.listFees, { query: { roomId, status: "outstanding", limit: 10 } });
 	const [billing, setBilling] = useState(false);
+	const reload = () => Promise.all([query, stays, pastStays, bills].map((part) => part.reload()));
 	const moveIn = () => navigation.navigate("NewDormStay", { roomId });
 
 	return (
@@ -42,7 +52,7 @@ export function RoomScene({ route: { params }, navigation }: SceneProps<"DormRoo
 			{(room) => (
 				<ScrollScreen
 					title={t("room.title")}
-					query={query}
+					query={{ ...query, reload }}
 					headerButtons={[
 						!room.archived && {
 							icon: "pencil-outline",
@@ -78,6 +88,7 @@ export function RoomScene({ route: { params }, navigation }: SceneProps<"DormRoo
 							/>
 						)}
 					</RowCard>
+					{!stays.data && <Pending query={stays} />}
 					<ListSection title={t("room.occupants")} list={stays}>
 						{(stay) => <StayRow key={stay.id} stay={stay} />}
 					</ListSection>

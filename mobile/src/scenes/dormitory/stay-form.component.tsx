@@ -15,9 +15,9 @@ import {
 	useRecordForm,
 } from "../../components";
 import { RecordFormScreen, useLeaveWith } from "../../components/records";
-import { useOrgToday } from "../../layouts/dormitory/room-rows.component";
 import type { SceneProps } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
+import { useOrgToday } from "../../store/use-org-today";
 
 function StayForm({ stay, roomId }: { stay?: DormStay; roomId: string }) {
 	const { t } = useTranslation(["dormitory", "common"]);

@@ -139,3 +139,43 @@ describe("payroll", () => {
 		expect(await balanceOf(mei)).toBe("30.00");
 	});
 });
+
+test("a payroll row whose email address and name identify different members is an error", async () => {
+	const { admin, mei } = await housedOrg(server);
+	const body = csvFile("Name,Email,Deducted,Reference", `Sara Haddad,${mei.address},30.00,Jan`);
+	expect((await admin.importPayrollDeductions({ body })).errors).toEqual([
+		{ row: 2, message: `${mei.address} belongs to Mei Lin, but this row also names Sara Haddad.` },
+	]);
+});
+
+test("a payroll row is matched by its email address when its name matches no member", async () => {
+	const { admin, mei } = await housedOrg(server);
+	const body = csvFile(
+		"Employee name,Work email,Deducted,Reference",
+		`LIN M.,${mei.address},30.00,Jan`,
+	);
+	await admin.importPayrollDeductions({ body });
+	expect(await balanceOf(mei)).toBe("30.00");
+});
+
+test("a member who deletes their account with a positive balance keeps their name", async () => {
+	const { admin, mei, topUp } = await housedOrg(server);
+	await topUp(mei, "40");
+	await mei.deleteMe();
+	expect(await admin.getStaffAccount({ params: mei })).toMatchObject({
+		name: "Mei Lin",
+		balance: "40.00",
+	});
+});
+
+test.each(["71", "71.0", "００７１"])(
+	"payroll reference %s is not credited again after 0071",
+	async (reference) => {
+		const { admin } = await server.foundOrg();
+		for (const spelling of ["0071", reference]) {
+			const body = csvFile("Name,Deducted,Reference", `Alex Morgan,30.00,${spelling}`);
+			expect((await admin.importPayrollDeductions({ body })).errors).toEqual([]);
+		}
+		expect(await balanceOf(admin)).toBe("30.00");
+	},
+);

@@ -6,6 +6,8 @@ import { readAccount } from "./balances";
 import { postEntry } from "./ledger";
 
 interface Charge {
+	/** The member whose account is debited. */
+	memberId: string;
 	/** More than zero. */
 	amount: string;
 	paidFor: Payable;
@@ -16,29 +18,28 @@ interface Charge {
 }
 
 /**
- * Pays from the caller's own account and answers with the payment's reference, or refuses with 402.
- * Lock what is being paid first.
+ * Debits `charge.amount` and returns the payment's reference, or throws a 402 if the new balance
+ * exceeds the credit limit. The caller must hold the lock on `charge.subjectId`.
  */
 export async function chargeAccount(context: MemberContext, charge: Charge): Promise<string> {
 	const { actor, org } = context;
 	const { reference, balanceAfter } = await postEntry(context, {
 		...charge,
 		kind: "payment",
-		memberId: actor.id,
 		amount: inCurrency(new Big(charge.amount).neg(), org.currency),
 	});
-	const { creditLimit } = await readAccount(context, actor.id);
-	const room = new Big(balanceAfter).plus(creditLimit);
-	if (room.gte(0)) return reference;
+	const account = await readAccount(context, charge.memberId);
+	const remainingCredit = new Big(balanceAfter).plus(account.creditLimit);
+	if (remainingCredit.gte(0)) return reference;
 
 	const amount = inCurrency(charge.amount, org.currency);
 	const balance = inCurrency(new Big(balanceAfter).plus(amount), org.currency);
-	const shortfall = inCurrency(room.neg(), org.currency);
-	throw new Refusal(
-		402,
-		"balance_too_low",
-		`Your balance is ${spellAmount(org, balance)} and this costs ${spellAmount(org, amount)}. ` +
-			`Ask an administrator to top up your staff account by ${spellAmount(org, shortfall)} or more.`,
-		{ balance, amount, shortfall },
-	);
+	const shortfall = inCurrency(remainingCredit.neg(), org.currency);
+	const comparison = `${spellAmount(org, balance)} and this costs ${spellAmount(org, amount)}`;
+	const minimumTopUp = `${spellAmount(org, shortfall)} or more`;
+	const message =
+		account.id === actor.id
+			? `Your balance is ${comparison}. Ask an administrator to top up your staff account by ${minimumTopUp}.`
+			: `The balance of ${account.name} is ${comparison}. Top up their staff account by ${minimumTopUp}.`;
+	throw new Refusal(402, "balance_too_low", message, { balance, amount, shortfall });
 }

@@ -9,6 +9,7 @@ import { recordingHandlers } from "./recording";
 
 export { amountOrZero, spellAmount } from "./amounts";
 export { chargeAccount } from "./charge";
+export { getCodeKey } from "./code-key";
 export { memberColumns, memberFinder, namesMember } from "./member-finder";
 
 export const accountsModule: ServerModule = {
@@ -33,8 +34,9 @@ export const accountsModule: ServerModule = {
 			"Someone has just imported some of these deductions. Check the file again.",
 		),
 	},
+	// Includes a positive balance, which can't be paid out once the member's name is erased.
 	isOwedMoneyBy: async (context, memberId) =>
-		new Big((await readAccount(context, memberId)).balance).lt(0),
+		!new Big((await readAccount(context, memberId)).balance).eq(0),
 	async hasRecordedMoney({ db }) {
 		const recorded = await db
 			.selectFrom("accountEntries")

@@ -3,53 +3,74 @@ import { type Member, text } from "@purser/contract";
 import type { OrgDb } from "../../platform";
 import { cells, type Columns, nameKey } from "../../platform/spreadsheets";
 
-/** The ways in which a spreadsheet's row can name a member. */
+const personNouns = ["Person", "Member", "Employee", "Staff", "Resident", "Occupant", "Tenant"];
+const prefixWithPersonNouns = (header: string) => personNouns.map((noun) => `${noun} ${header}`);
+
+/** The columns by which a spreadsheet row can identify a member. */
 export const memberColumns = {
 	name: {
 		headers: [
 			"Name",
 			"Full name",
-			"Person",
-			"Member",
-			"Employee",
-			"Resident",
-			"Occupant",
-			"Tenant",
+			...prefixWithPersonNouns("name"),
+			"Staff member",
+			...personNouns,
 		],
 		cell: cells.text(text(254)),
 	},
-	email: { headers: ["Email", "Email address", "Mail"], cell: cells.text(text(254)) },
-	phone: { headers: ["Phone", "Phone number", "Mobile"], cell: cells.code(text(30)) },
+	email: {
+		headers: ["Email", "Email address", "Work email", ...prefixWithPersonNouns("email"), "Mail"],
+		cell: cells.text(text(254)),
+	},
+	phone: {
+		headers: ["Phone", "Phone number", "Mobile", "Mobile number", "Telephone"],
+		cell: cells.code(text(30)),
+	},
 } satisfies Columns;
 
-type Listed = Pick<Member, "id" | "name" | "active">;
-type Naming = Partial<Record<keyof typeof memberColumns, string | null>>;
+type MatchedMember = Pick<Member, "id" | "name" | "active">;
+type Identifiers = Partial<Record<keyof typeof memberColumns, string | null>>;
 
-/** From the surest way of naming someone to the least sure. Spreadsheets drop a number's plus. */
-const keysOf = ({ email, phone, name }: Naming) =>
+/** In order of precedence. A phone number keeps only its digits, as spreadsheets drop the plus. */
+const getLookupKeys = ({ email, phone, name }: Identifiers) =>
 	[email?.toLowerCase(), phone && `+${phone.replace(/\D/g, "")}`, name && nameKey(name)].filter(
 		(key): key is string => !!key,
 	);
 
-export const namesMember = (row: Naming): boolean => keysOf(row).length > 0;
+export const namesMember = (row: Identifiers): boolean => getLookupKeys(row).length > 0;
 
-/** Gives a function that finds the member whom a row names, or says why it can't. */
-export async function memberFinder(db: OrgDb): Promise<(row: Naming) => Listed | string> {
+/** Returns a function that resolves a row to its member, or to an error message. */
+export async function memberFinder(
+	db: OrgDb,
+): Promise<(row: Identifiers) => MatchedMember | string> {
 	const members = await db
 		.selectFrom("members")
 		.select(["id", "name", "email", "phone", "active"])
 		.execute();
-	const byKey = new Map<string, Listed | "several">();
+	const membersByKey = new Map<string, MatchedMember[]>();
 	for (const member of members) {
-		for (const key of new Set(keysOf(member))) byKey.set(key, byKey.has(key) ? "several" : member);
+		for (const key of new Set(getLookupKeys(member))) {
+			const matches = membersByKey.get(key) ?? [];
+			matches.push(member);
+			membersByKey.set(key, matches);
+		}
 	}
 
 	return (row) => {
-		const [key] = keysOf(row);
-		if (!key) return "Give the person's email address, phone number or name.";
-		const match = byKey.get(key);
-		const given = row.email ?? row.phone ?? row.name;
-		if (match === "several") return `Several members are called ${given}. Add an email address.`;
-		return match ?? `${given} is not on the member list.`;
+		const [matches, ...otherMatches] = getLookupKeys(row).map((key) => membersByKey.get(key) ?? []);
+		if (!matches) return "Give the person's email address, phone number or name.";
+		const identifier = row.email ?? row.phone ?? row.name;
+		const [member] = matches;
+		if (!member) return `${identifier} is not on the member list.`;
+		if (matches.length > 1)
+			return `Several members are called ${identifier}. Add an email address.`;
+
+		// Sorting one column of a sheet without the others would move money to the wrong member.
+		const conflictingMember = otherMatches.find(
+			(others) => others.length > 0 && !others.includes(member),
+		)?.[0];
+		return conflictingMember
+			? `${identifier} belongs to ${member.name}, but this row also names ${conflictingMember.name}.`
+			: member;
 	};
 }

@@ -7,7 +7,6 @@ import {
 	type Columns,
 	exportSheet,
 	importSheet,
-	nameKey,
 	repeats,
 	type SheetRow,
 	type Verdict,
@@ -15,6 +14,7 @@ import {
 import { notify } from "../notifications";
 import { spellAmount } from "./amounts";
 import { selectOpenAccounts } from "./balances";
+import { getCodeKey } from "./code-key";
 import { postEntries } from "./ledger";
 import { memberColumns, memberFinder } from "./member-finder";
 
@@ -38,12 +38,9 @@ interface Deduction {
 	payrollKey: string;
 }
 
-/** A reference is the same one in another case, and after a spreadsheet dropped its leading zeros. */
-const payrollKeyOf = (reference: string) => nameKey(reference).replace(/^0+(?=\d+$)/, "");
-
 async function planDeductions({ db, org }: MemberContext, rows: SheetRow<typeof columns>[]) {
 	const findMember = await memberFinder(db);
-	const keys = [...new Set(rows.map(({ reference = "" }) => payrollKeyOf(reference)))];
+	const keys = [...new Set(rows.map(({ reference = "" }) => getCodeKey(reference)))];
 	const recorded = await db
 		.selectFrom("accountEntries")
 		.select(["memberId", "payrollKey", "amount"])
@@ -65,12 +62,18 @@ async function planDeductions({ db, org }: MemberContext, rows: SheetRow<typeof 
 			memberId: member.id,
 			amount,
 			payrollReference: reference,
-			payrollKey: payrollKeyOf(reference),
+			payrollKey: getCodeKey(reference),
 		};
 		const twin = earlierRow(keyOf(change), row.row);
 		if (twin) return { outcome: "error", detail: `Row ${twin} has the same person and reference.` };
 		const before = recordedAmounts.get(keyOf(change));
-		if (!before) return { outcome: "created", detail: spellAmount(org, amount), change };
+		if (!before) {
+			return {
+				outcome: "created",
+				detail: `${spellAmount(org, amount)} for ${member.name}`,
+				change,
+			};
+		}
 		if (new Big(before).eq(amount)) return { outcome: "unchanged" };
 		const detail = `${reference} is already recorded for ${member.name}, as ${spellAmount(org, before)}.`;
 		return { outcome: "error", detail };

@@ -20,13 +20,15 @@ import {
 import { amountOrZero } from "../accounts";
 import { runsDormitory } from "./room-queries";
 
-/** Whether the day to pay `bill` by has passed, on the organisation's calendar. */
-function isPastDue(context: OrgContext) {
+/** The latest period whose due date has passed in the organisation's time zone. */
+export function getLatestOverduePeriod(context: OrgContext): string {
 	const today = todayIn(context);
 	const lastMonth = monthsAfter(monthOf(today), -1);
-	const latestPastDue = today > feeDueOn(lastMonth) ? lastMonth : monthsAfter(lastMonth, -1);
-	return sql<boolean>`bill.period <= ${latestPastDue}`;
+	return today > feeDueOn(lastMonth) ? lastMonth : monthsAfter(lastMonth, -1);
 }
+
+const isPastDue = (context: OrgContext) =>
+	sql<boolean>`bill.period <= ${getLatestOverduePeriod(context)}`;
 
 /** A resident sees only their own bills. */
 const selectVisibleFees = (context: MemberContext) =>
@@ -36,7 +38,8 @@ const selectVisibleFees = (context: MemberContext) =>
 		.innerJoin("dormRooms as room", "room.id", "bill.roomId")
 		.innerJoin("buildings as b", "b.id", "room.buildingId")
 		.selectAll("bill")
-		.select(["m.name as memberName", "room.number as roomNumber", "b.name as building"])
+		.select(["m.name as memberName", "m.active as memberActive"])
+		.select(["room.number as roomNumber", "b.name as building"])
 		.select(
 			sql<FeeBill["status"]>`
 				case when bill.state = 'unpaid' and ${isPastDue(context)} then 'overdue' else bill.state end
@@ -60,6 +63,16 @@ export async function readFees(context: MemberContext, ids: readonly string[]): 
 export const readFee = async (context: MemberContext, id: string): Promise<FeeBill> =>
 	found((await readFees(context, [id]))[0], "bill");
 
+/** Resolves `searchText` to member and room ids first, so that bills are read through their indexes. */
+function buildFeeSearch(searchText: string | undefined) {
+	if (!searchText) return sql<boolean>`true`;
+	const memberMatches = matchesSearch("m.search", searchText);
+	const roomMatches = matchesSearch("search", searchText);
+	return sql<boolean>`(
+		bill.member_id = any (array(select id from members m where ${memberMatches}))
+		or bill.room_id = any (array(select id from dorm_rooms where ${roomMatches})))`;
+}
+
 export async function listFees(context: MemberContext, query: QueryOf<Routes["listFees"]>) {
 	const { q, status } = query;
 	const state = status === "outstanding" || status === "overdue" ? "unpaid" : status;
@@ -72,7 +85,7 @@ export async function listFees(context: MemberContext, query: QueryOf<Routes["li
 				"bill.period": query.period,
 			}),
 		)
-		.where((eb) => eb.or([matchesSearch("m.search", q), matchesSearch("room.search", q)]))
+		.where(buildFeeSearch(q))
 		.$if(status === "overdue", (unpaid) => unpaid.where(isPastDue(context)));
 	const direction = state === "unpaid" ? "asc" : "desc";
 	const page = await paginate(bills, query, ["bill.period", "bill.position"], direction);

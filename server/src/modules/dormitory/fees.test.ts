@@ -1,6 +1,6 @@
 import { serverForThisFile, statusCounts } from "@purser/test";
 import { housedOrg } from "@purser/test/support/housed-org";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 const server = await serverForThisFile();
 
@@ -149,4 +149,52 @@ test("an unpaid bill keeps its resident's name past account deletion, and fixes 
 	expect((await admin.attempt.updateOrg({ body: { currency: "USD" } })).status).toBe(409);
 	await mei.deleteMe();
 	expect((await elena.getFee({ params })).memberName).toBe("Mei Lin");
+});
+
+test("moving a bill to another resident notifies the previous resident", async () => {
+	const { elena, mei, sara, room, bill } = await withRoom();
+	await elena.updateFee({ params: await bill(mei, room, "20"), body: { memberId: sara.id } });
+	await server.jobs.drain();
+	expect(server.mailbox.sentTo(mei.address).map(({ text }) => text)).toContainEqual(
+		expect.stringContaining("was meant for someone else. You no longer need to pay it."),
+	);
+});
+
+test("an admin can't pay a current member's bill", async () => {
+	const { admin, mei, room, bill, topUp } = await withRoom();
+	await topUp(mei, "50");
+	expect((await admin.attempt.payFee({ params: await bill(mei, room, "20") })).status).toBe(403);
+});
+
+describe("a former member's bill", () => {
+	async function createFormerMemberBill({ balance, amount }) {
+		const org = await withRoom();
+		await org.topUp(org.mei, balance);
+		const params = await org.bill(org.mei, org.room, amount);
+		await org.admin.deactivateMember({ params: org.mei });
+		return { ...org, params };
+	}
+
+	test("is paid by an admin from that member's account", async () => {
+		const { admin, mei, params } = await createFormerMemberBill({ balance: "50", amount: "20" });
+		const { paidRef } = await admin.payFee({ params });
+		expect((await admin.listAccountEntries({ params: mei })).items[0]).toMatchObject({
+			reference: paidRef,
+			balanceAfter: "30.00",
+			recordedByName: "Alex Morgan",
+		});
+	});
+
+	test("is refused with 402 when that member's balance is too low", async () => {
+		const { admin, params } = await createFormerMemberBill({ balance: "5", amount: "20" });
+		expect(await admin.attempt.payFee({ params })).toMatchObject({
+			status: 402,
+			body: { message: expect.stringContaining("The balance of Mei Lin is 5.00 EUR") },
+		});
+	});
+
+	test("can't be paid by service staff", async () => {
+		const { elena, params } = await createFormerMemberBill({ balance: "50", amount: "20" });
+		expect((await elena.attempt.payFee({ params })).status).toBe(403);
+	});
 });

@@ -2,7 +2,7 @@ import { type DormRoom, dormRoomInput, text } from "@purser/contract";
 
 import type { OrgDb } from "../../platform";
 import { cells, type Columns, nameKey } from "../../platform/spreadsheets";
-import { memberFinder } from "../accounts";
+import { getCodeKey, memberFinder } from "../accounts";
 import type { Stay } from "./occupancy";
 import { selectStays } from "./stays";
 
@@ -47,13 +47,25 @@ export async function loadFloorPlan(db: OrgDb, { lockRooms }: { lockRooms: boole
 		.execute();
 	const stays: Stay[] = await selectStays(db).orderBy("stay.moveIn").execute();
 	const buildingsByName = indexBy(buildings, ({ name }) => nameKey(name));
+	const roomsByNumber = indexBy(rooms, ({ number }) => getCodeKey(number));
+
+	/** "7" finds room "007", unless that building also has a room "7". */
+	function findRooms(number: string, buildingId: string | undefined): Room[] {
+		const candidates = roomsByNumber
+			.get(getCodeKey(number))
+			.filter((room) => !buildingId || room.buildingId === buildingId);
+		const exactMatches = candidates.filter((room) => nameKey(room.number) === nameKey(number));
+		const isOneBuilding = new Set(candidates.map((room) => room.buildingId)).size === 1;
+		return isOneBuilding && exactMatches.length > 0 ? exactMatches : candidates;
+	}
 
 	return {
 		findMember: await memberFinder(db),
 		findBuilding: (name: string) =>
 			buildingsByName.get(nameKey(name))[0] ??
 			`There is no building called ${name}. An administrator can add it.`,
-		roomsByNumber: indexBy(rooms, ({ number }) => nameKey(number)),
+		findRooms,
+		putRoom: roomsByNumber.put,
 		staysByRoom: indexBy(stays, ({ roomId }) => roomId),
 		staysByMember: indexBy(stays, ({ memberId }) => memberId),
 	};

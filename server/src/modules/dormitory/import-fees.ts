@@ -6,7 +6,6 @@ import {
 	cells,
 	type Columns,
 	importSheet,
-	nameKey,
 	repeats,
 	type SheetRow,
 	type Verdict,
@@ -40,9 +39,7 @@ function findRoom(plan: FloorPlan, row: Row) {
 	if (!row.room) return undefined;
 	const building = row.building === undefined ? undefined : plan.findBuilding(row.building);
 	if (typeof building === "string") return building;
-	const [room, another] = plan.roomsByNumber
-		.get(nameKey(row.room))
-		.filter(({ buildingId }) => !building || buildingId === building.id);
+	const [room, another] = plan.findRooms(row.room, building?.id);
 	if (another) return `Several buildings have a room ${row.room}. Name the building.`;
 	return room ?? `There is no room ${row.room}.`;
 }
@@ -101,8 +98,9 @@ async function planBills(context: OrgContext, rows: Row[]) {
 		if (bills.some((bill) => issuedAmounts.has(keyOf(bill)))) {
 			return refused("This is already billed with another amount. Correct or void that bill.");
 		}
-		const split = bills[0]?.share ? ", split by nights" : "";
-		const detail = `${spellAmount(org, row.amount)} for ${row.kind}, ${spellPeriod(row.period)}${split}`;
+		const member = plan.findMember(row);
+		const payer = typeof member === "string" ? "split by nights" : `billed to ${member.name}`;
+		const detail = `${spellAmount(org, row.amount)} for ${row.kind}, ${spellPeriod(row.period)}, ${payer}`;
 		return { outcome: "created", detail, change: bills };
 	};
 }

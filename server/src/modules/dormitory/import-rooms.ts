@@ -12,6 +12,7 @@ import {
 	type SheetRow,
 	type Verdict,
 } from "../../platform/spreadsheets";
+import { getCodeKey } from "../accounts";
 import { type FloorPlan, loadFloorPlan, refused, type Room, roomColumns } from "./floor-plan";
 import { stayColumns, stayPlanner } from "./import-stays";
 import { bedsProblem, type Stay } from "./occupancy";
@@ -34,15 +35,13 @@ interface Change {
 function planRows(plan: FloorPlan, rows: Row[], today: string) {
 	const planStay = stayPlanner(plan, today);
 	// A room has a row for each occupant, and any of them may give its beds.
-	const roomKey = (row: Row) => `${nameKey(row.building)}\n${nameKey(row.room)}`;
+	const roomKey = (row: Row) => `${nameKey(row.building)}\n${getCodeKey(row.room)}`;
 	const bedRows = new Map(rows.flatMap((row) => (row.beds ? [[roomKey(row), row]] : [])));
 
 	function judge(row: Row): Verdict<Change> {
 		const building = plan.findBuilding(row.building);
 		if (typeof building === "string") return refused(building);
-		const before = plan.roomsByNumber
-			.get(nameKey(row.room))
-			.find(({ buildingId }) => buildingId === building.id);
+		const [before] = plan.findRooms(row.room, building.id);
 		const bedRow = bedRows.get(roomKey(row));
 		const beds = bedRow?.beds ?? before?.beds;
 		if (!beds) return refused(`Room ${row.room} is new. Give its number of beds.`);
@@ -55,7 +54,7 @@ function planRows(plan: FloorPlan, rows: Row[], today: string) {
 		const stay = planStay(row, room);
 		if (typeof stay === "string") return refused(stay);
 		if (!stay && before?.beds === beds) return { outcome: "unchanged" };
-		plan.roomsByNumber.put(room);
+		plan.putRoom(room);
 		const adds = !before || plan.staysByRoom.get(room.id).length > stayCount;
 		const until = stay?.moveOut ? ` to ${spellDay(stay.moveOut)}` : "";
 		return {

@@ -26,6 +26,13 @@ describe("rooms and occupants", () => {
 		]);
 	});
 
+	test("a room number that a spreadsheet saved as a number matches the existing room", async () => {
+		const { elena, addRoom } = await housedOrg(server);
+		await addRoom("007", 2);
+		const result = await importAs(elena, "Quayside,7,2,,,", "Quayside,7.0,2,,,");
+		expect(result).toMatchObject({ created: 0, unchanged: 2 });
+	});
+
 	test("two people can swap full rooms, whatever the order of the rows", async () => {
 		const { elena, mei, sara } = await housedOrg(server);
 		await importAs(
@@ -97,6 +104,15 @@ describe("bills", () => {
 			{ memberName: "Mei Lin", kind: "property", amount: "140.00", roomNumber: "204", share: null },
 			{ memberName: "Mei Lin", kind: "power", amount: "60.00" },
 			{ memberName: "Sara Haddad", kind: "power", amount: "30.00", share: { nights: 14 } },
+		]);
+	});
+
+	test("a row with a Resident name column bills that resident instead of splitting", async () => {
+		const { elena } = await withResidents();
+		const body = csvFile("Room,Resident name,Fee,Month,Amount", "204,Mei Lin,Rent,2031-02,140");
+		await elena.importFees({ body });
+		expect((await elena.listFees()).items).toMatchObject([
+			{ memberName: "Mei Lin", amount: "140.00" },
 		]);
 	});
 

@@ -4,10 +4,10 @@ import { routes } from "@purser/contract";
 
 import { conflict, handle, type ServerModule, taken } from "../../platform";
 import { listFees, readFee, sumOutstanding } from "./fee-queries";
+import { readDormitoryHome } from "./home";
 import { importFees } from "./import-fees";
 import { importRooms } from "./import-rooms";
 import { issuingHandlers } from "./issuing";
-import { runsDormitory } from "./room-queries";
 import { roomHandlers } from "./rooms";
 import { settlingHandlers } from "./settling";
 import { freeBedsOf, stayHandlers } from "./stays";
@@ -33,12 +33,7 @@ export const dormitoryModule: ServerModule = {
 			"This has already been billed for that room and month. Correct or void the earlier bill.",
 		),
 	},
-	home: async (context) => ({
-		ownFees: await sumOutstanding(context, context.actor.id),
-		overdueFeeCount: runsDormitory(context)
-			? (await sumOutstanding(context)).overdueCount
-			: undefined,
-	}),
+	home: readDormitoryHome,
 	onMemberLeft: freeBedsOf,
 	isOwedMoneyBy: async (context, memberId) => (await sumOutstanding(context, memberId)).count > 0,
 	hasRecordedMoney: async ({ db }) =>

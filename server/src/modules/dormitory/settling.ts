@@ -1,4 +1,4 @@
-import { Big, type FeeBill, routes } from "@purser/contract";
+import { Big, canPayFee, type FeeBill, routes } from "@purser/contract";
 
 import { conflict, exactAmount, forbidden, handle, type MemberContext } from "../../platform";
 import { chargeAccount, spellAmount } from "../accounts";
@@ -30,12 +30,13 @@ function tellResident(context: MemberContext, bill: FeeBill, news: string, detai
 export const settlingHandlers = [
 	handle(routes.payFee, async (call) => {
 		const bill = await lockUnpaid(call, call.params.id);
-		if (bill.memberId !== call.actor.id) throw forbidden("Only its resident can pay a bill.");
+		if (!canPayFee(call.actor, bill)) throw forbidden("Only its resident can pay a bill.");
 		if (!new Big(bill.amount).eq(call.body.amount ?? bill.amount)) {
 			const amount = spellAmount(call.org, bill.amount);
 			throw conflict("amount_changed", `This bill has just been corrected to ${amount}.`);
 		}
 		const paidRef = await chargeAccount(call, {
+			memberId: bill.memberId,
 			amount: bill.amount,
 			paidFor: bill.kind,
 			subjectId: bill.id,
@@ -64,6 +65,14 @@ export const settlingHandlers = [
 		const bill = await readFee(call, before.id);
 		const details = `It now comes to ${spellAmount(call.org, bill.amount)}.`;
 		await tellResident(call, bill, "was corrected", details);
+		if (changed.includes("memberId")) {
+			await tellResident(
+				call,
+				before,
+				"was meant for someone else",
+				"You no longer need to pay it.",
+			);
+		}
 		return bill;
 	}),
 

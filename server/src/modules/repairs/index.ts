@@ -6,10 +6,11 @@ import { sql } from "kysely";
 import { handle, type MemberContext, Refusal, type ServerModule } from "../../platform";
 import { readRequest, type RequestKind } from "../requests";
 import { repairEffects } from "./effects";
-import { countJobs, listJobs } from "./jobs";
+import { readRepairsHome } from "./home";
+import { listJobs } from "./jobs";
 import { repairParties } from "./parties";
 import { cancelUnpaidRepairsOf, payRepair } from "./payment";
-import { repairRatable, repairsToRate } from "./rating";
+import { repairRatable } from "./rating";
 import { readRepair } from "./records";
 import { reportRepair } from "./report";
 
@@ -40,10 +41,7 @@ export const repairsModule: ServerModule = {
 	requestKinds: [repairKind],
 	ratables: [repairRatable],
 	fileReaders: { repair: maySeeRepair },
-	home: async (context) => ({
-		repairJobs: await countJobs(context),
-		repairsToRate: await repairsToRate(context),
-	}),
+	home: readRepairsHome,
 	onMemberLeft: cancelUnpaidRepairsOf,
 	async hasRecordedMoney({ db }) {
 		const quoted = db

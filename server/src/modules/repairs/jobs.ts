@@ -1,9 +1,15 @@
-import { actsAs, type QueryOf, type Routes } from "@purser/contract";
+import { type QueryOf, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { matchesSearch, type MemberContext, paginate } from "../../platform";
+import {
+	matchesSearch,
+	type MemberContext,
+	type OrgDb,
+	paginate,
+	type ValueOrSlot,
+} from "../../platform";
 import { selectRequests } from "../requests";
-import { areasServedBy } from "./parties";
+import { isAreaServedBy } from "./parties";
 
 const needsTechnician = sql`(r.status in ('approved', 'paid')
 	or (r.status = 'accepted' and own.quote_total = 0))`;
@@ -15,18 +21,22 @@ const views = {
 	done: sql<boolean>`own.done_at is not null`,
 };
 
-const selectJobs = (context: MemberContext, view: keyof typeof views) =>
-	selectRequests(context.db)
+export const selectJobs = (
+	db: OrgDb,
+	technicianId: ValueOrSlot<string>,
+	view: keyof typeof views,
+) =>
+	selectRequests(db)
 		.innerJoin("repairs as own", "own.requestId", "r.id")
-		.where(sql<boolean>`own.area_id = any (${areasServedBy(context)})`)
+		.innerJoin("areas as a", "a.id", "own.areaId")
+		.where(isAreaServedBy(db, technicianId))
 		.where(views[view]);
 
 const searchedText = sql`(select concat_ws(' ', r.search, b.search, a.search, own.search) as search)`;
 
 /** Open jobs come oldest first, and finished ones latest first. */
 export function listJobs(context: MemberContext, query: QueryOf<Routes["listRepairJobs"]>) {
-	const jobs = selectJobs(context, query.view)
-		.innerJoin("areas as a", "a.id", "own.areaId")
+	const jobs = selectJobs(context.db, context.actor.id, query.view)
 		.innerJoin("buildings as b", "b.id", "a.buildingId")
 		.crossJoinLateral(searchedText.as("job"))
 		.select(["b.name as buildingName", "a.name as areaName"])
@@ -35,13 +45,4 @@ export function listJobs(context: MemberContext, query: QueryOf<Routes["listRepa
 	return query.view === "done"
 		? paginate(jobs, query, ["own.doneAt", "own.requestId"], "desc")
 		: paginate(jobs, query, ["r.createdAt", "r.id"]);
-}
-
-export async function countJobs(context: MemberContext): Promise<number | undefined> {
-	if (!actsAs(context.actor, "service")) return undefined;
-	const { count } = await selectJobs(context, "todo")
-		.clearSelect()
-		.select(sql<number>`count(*)`.as("count"))
-		.executeTakeFirstOrThrow();
-	return count;
 }

@@ -1,7 +1,7 @@
 import { actsAs } from "@purser/contract";
 import { type RawBuilder, sql } from "kysely";
 
-import type { OrgDb } from "../../platform";
+import type { OrgDb, ValueOrSlot } from "../../platform";
 import { holdersOf } from "../people";
 import { type CallerScope, isRoutedTo, type RequestKind } from "../requests";
 
@@ -12,10 +12,10 @@ import { type CallerScope, isRoutedTo, type RequestKind } from "../requests";
 export const ableTechnician = (db: OrgDb) =>
 	holdersOf(db, "service").where("holder.id", "=", sql.ref<string>("a.technicianId"));
 
-export const areasServedBy = ({ db, actor }: Pick<CallerScope, "db" | "actor">) => sql`array(
-	select a.id from areas a
-	where a.technician_id = ${actor.id}
-		or (a.technician_id = any (array${holdersOf(db, "service")})) is not true)`;
+/** Whether `areas as a` is assigned to `memberId`, or to nobody who holds the service role. */
+export const isAreaServedBy = (db: OrgDb, memberId: ValueOrSlot<string>) => sql<boolean>`(
+	a.technician_id = ${memberId}
+	or (a.technician_id = any (array${holdersOf(db, "service")})) is not true)`;
 
 export const techniciansOf = (db: OrgDb, requestId: string) => sql`(
 	select unnest(coalesce(nullif(array${ableTechnician(db)}, '{}'), array${holdersOf(db, "service")}))
@@ -25,9 +25,10 @@ const repairHas = (condition: RawBuilder<unknown>) =>
 	sql<boolean>`(select ${condition} from repairs own where own.request_id = r.id)`;
 
 /** A repair reaches its technician on approval, which is when it gets its payer. */
-const isTechnician = (context: CallerScope) =>
-	actsAs(context.actor, "service")
-		? repairHas(sql`own.payer is not null and own.area_id = any (${areasServedBy(context)})`)
+const isTechnician = ({ db, actor }: CallerScope) =>
+	actsAs(actor, "service")
+		? repairHas(sql`own.payer is not null
+			and (select ${isAreaServedBy(db, actor.id)} from areas a where a.id = own.area_id)`)
 		: sql.lit(false);
 
 const isRequester = ({ actor }: CallerScope) => sql`r.requester_id = ${actor.id}`;

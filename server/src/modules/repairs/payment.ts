@@ -18,7 +18,13 @@ export async function payRepair(context: MemberContext, id: string): Promise<Req
 	}
 
 	const note = `${number} · ${title}`;
-	const paidRef = await chargeAccount(context, { amount, paidFor: "repair", subjectId: id, note });
+	const paidRef = await chargeAccount(context, {
+		memberId: repair.requesterId,
+		amount,
+		paidFor: "repair",
+		subjectId: id,
+		note,
+	});
 	await changeRepair(context.db, id, { paidRef });
 	await tellTechnicians(context, repair, "is ready to be fixed");
 	return (await takeStep(context, id, "pay", {})) as RequestOf<"repair">;
