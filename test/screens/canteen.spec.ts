@@ -29,3 +29,16 @@ test("the kitchen", async ({ people, openApp }) => {
 	await button(page, "Withdraw menu").click();
 	await capture(page, "canteen-menu-withdraw");
 });
+
+test("a new organisation's kitchen", async ({ server, openApp }) => {
+	const page = await openApp((await server.foundOrg()).admin, "/kitchen");
+	await expect(button(page, "Create menu")).toBeVisible();
+	await capture(page, "canteen-kitchen-empty");
+	await button(page, "Create menu").click();
+	await capture(page, "canteen-menu-new");
+	await page.goBack();
+	await button(page, "Copy a day").click();
+	await button(page, /^Copy from/).click();
+	await expect(text(page, "Nothing to copy yet")).toBeVisible();
+	await capture(page, "canteen-copy-days-empty");
+});
