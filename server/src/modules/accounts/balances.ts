@@ -4,12 +4,11 @@ import { sql } from "kysely";
 import {
 	exactAmount,
 	found,
-	matchesSearch,
 	type MemberContext,
 	type OrgContext,
 	paginate,
 } from "../../platform";
-import { logChange } from "../people";
+import { buildMemberSearch, logChange } from "../people";
 import { amountOrZero } from "./amounts";
 
 const creditLimit = sql`(select amount from credit_limits)`;
@@ -32,9 +31,9 @@ export async function readAccount(context: OrgContext, memberId: string): Promis
 	return found(account, "member");
 }
 
-export function listAccounts(context: OrgContext, query: QueryOf<Routes["listStaffAccounts"]>) {
+export async function listAccounts(context: OrgContext, query: QueryOf<Routes["listStaffAccounts"]>) {
 	const accounts = selectOpenAccounts(context)
-		.where(matchesSearch("m.search", query.q))
+		.where(await buildMemberSearch(context.db, "m.search", query.q))
 		.$if(query.balance !== undefined, (all) =>
 			all.where("account.balance", query.balance === "owing" ? "<" : ">", "0"),
 		);

@@ -18,6 +18,7 @@ import {
 	todayIn,
 } from "../../platform";
 import { amountOrZero } from "../accounts";
+import { buildMemberSearch } from "../people";
 import { runsDormitory } from "./room-queries";
 
 /** The latest period whose due date has passed in the organisation's time zone. */
@@ -64,9 +65,9 @@ export const readFee = async (context: MemberContext, id: string): Promise<FeeBi
 	found((await readFees(context, [id]))[0], "bill");
 
 /** Resolves `searchText` to member and room ids first, so that bills are read through their indexes. */
-function buildFeeSearch(searchText: string | undefined) {
+async function buildFeeSearch({ db }: OrgContext, searchText: string | undefined) {
 	if (!searchText) return sql<boolean>`true`;
-	const memberMatches = matchesSearch("m.search", searchText);
+	const memberMatches = await buildMemberSearch(db, "m.search", searchText);
 	const roomMatches = matchesSearch("search", searchText);
 	return sql<boolean>`(
 		bill.member_id = any (array(select id from members m where ${memberMatches}))
@@ -85,7 +86,7 @@ export async function listFees(context: MemberContext, query: QueryOf<Routes["li
 				"bill.period": query.period,
 			}),
 		)
-		.where(buildFeeSearch(q))
+		.where(await buildFeeSearch(context, q))
 		.$if(status === "overdue", (unpaid) => unpaid.where(isPastDue(context)));
 	const direction = state === "unpaid" ? "asc" : "desc";
 	const page = await paginate(bills, query, ["bill.period", "bill.position"], direction);

@@ -16,6 +16,7 @@ import {
 	paginate,
 	todayIn,
 } from "../../platform";
+import { buildMemberSearch } from "../people";
 
 export const runsDormitory = ({ actor }: MemberContext): boolean =>
 	actsAs(actor, ...dormitoryStaff);
@@ -71,7 +72,7 @@ export async function listRooms(context: MemberContext, query: QueryOf<Routes["l
 		.innerJoin("members as m", "m.id", "stay.memberId")
 		.select("stay.roomId")
 		.where(lastsBeyond(todayIn(context)))
-		.where(matchesSearch("m.search", query.q));
+		.where(await buildMemberSearch(context.db, "m.search", query.q));
 	const rooms = selectVisibleRooms(context)
 		.where("room.archived", "=", false)
 		.$if(!!query.q, (all) =>
