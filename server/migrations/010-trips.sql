@@ -25,31 +25,43 @@ create table trips (
 );
 create unique index one_active_trip on trips (org_id, member_id) where status = 'active';
 create index on trips (org_id, member_id, start_at, id);
+create index trips_to_claim on trips (org_id, member_id) where status = 'ended';
 call isolate('trips');
 
--- Coordinates live in this table and the next, and nowhere else.
-create table trip_points (
+-- Coordinates are stored only in this table and in trip_mileages. A row holds up to 100 points, so
+-- an upload costs one insert and one foreign key check. A trip's rows never overlap in time.
+create table trip_point_batches (
 	org_id uuid not null default current_org(),
 	trip_id uuid not null,
-	at timestamptz not null,
-	lat double precision not null,
-	lng double precision not null,
-	accuracy_m double precision,
-	primary key (org_id, trip_id, at),
+	first_at timestamptz not null,
+	last_at timestamptz not null,
+	-- [[epoch milliseconds, lat, lng, accuracy in metres], ...] in time order.
+	points json not null,
+	primary key (org_id, trip_id, last_at),
 	foreign key (org_id, trip_id) references trips on delete cascade
 );
-call isolate('trip_points');
+-- Uncompressed, to save CPU time on the upload path.
+alter table trip_point_batches alter points set storage external;
+call isolate('trip_point_batches');
 
--- Where the distance formula stands after a trip's last point, so that a batch needs no earlier ones.
+create view trip_points with (security_invoker) as
+select org_id, trip_id, last_at as batch_last_at,
+	timestamptz 'epoch' + (point ->> 0)::bigint * interval '1 millisecond' as at,
+	(point ->> 1)::float8 as lat,
+	(point ->> 2)::float8 as lng,
+	(point ->> 3)::float8 as accuracy_m
+from trip_point_batches, json_array_elements(points) point;
+
 create table trip_mileages (
 	org_id uuid not null default current_org(),
 	trip_id uuid not null,
+	-- The distance formula's state after the last point, so that an upload reads no earlier points.
 	mileage json not null,
+	-- The map's trace, cached when the trip ends. Null while it is active and after a later upload.
+	trace json,
 	primary key (org_id, trip_id),
 	foreign key (org_id, trip_id) references trips on delete cascade
 );
--- It is rewritten with every batch, which compressing it would slow.
-alter table trip_mileages alter mileage set storage external;
 call isolate('trip_mileages');
 
 -- Tells a phone that still holds a deleted trip to let go of it.

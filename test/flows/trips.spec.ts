@@ -161,6 +161,40 @@ test("when printing fails, the same voucher can be shared again", async ({
 	expect(words).toMatch(/VCH-0001.*Ended automatically after 12 hours.*The driver confirmed/);
 });
 
+test("an admin shares the server's figures, whichever PDF the driver stored", async ({
+	server,
+	openApp,
+}) => {
+	const { mei, admin } = await staffedOrg(server);
+	const params = await handInTrip(mei, straightDrive(11, Date.now() - 600_000));
+	await mei.createTripExpense({ params, body: { type: "toll", amount: "12" } });
+	const voucher = await mei.createVoucher({ params });
+	await mei.storeVoucherPdf({ params: voucher, body: new File(["%PDF-edited"], "voucher.pdf") });
+
+	const page = await openApp(admin, `/vouchers/${voucher.id}`);
+	expect((await sharedPdf(page, "Share voucher")).words).toContain("Total €12.00");
+});
+
+test("a running trip's details show its expenses and the distance not yet uploaded", async ({
+	server,
+	openApp,
+}) => {
+	const { mei } = await staffedOrg(server);
+	const page = await openApp(mei, "/trips");
+	await startSampleTrip(page);
+	await drive(page, 500);
+	await button(page, "Add expense").click();
+	await field(page, "Amount (EUR)").fill("4,20");
+	await button(page, "Save").click();
+	await expect(text(page, "Expense saved")).toBeVisible();
+	await drive(page, 500);
+
+	await button(page, "Expenses and purpose").click();
+	await expect(button(page, /^Toll.*€4\.20/)).toBeVisible();
+	await expect(text(page, /^1\.\d\skm$/)).toBeVisible();
+	expect(await tripsOf(mei)).toMatchObject([{ distanceKm: 0 }]);
+});
+
 test("a restart keeps the trip, and signing out offline ends it and keeps its points", async ({
 	server,
 	openApp,

@@ -6,7 +6,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { requireNativeModule } from "expo";
 import { Accuracy, ActivityType } from "expo-location";
 import { defineTask, isTaskDefined } from "expo-task-manager";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { straightDrive } from "../support/fixes";
 
@@ -98,6 +98,17 @@ test.each([
 test("a background request that shows no prompt counts as refused", async () => {
 	phoneSays({ background: answer("undetermined") });
 	expect(await tripLocation.requestAccess()).toBe("foregroundOnly");
+});
+
+test("with location switched off, Settings opens Android's location page, or the app's on iOS", async () => {
+	const sendIntent = jest.spyOn(Linking, "sendIntent").mockResolvedValue();
+	const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+	await tripLocation.openSettings("servicesOff");
+	if (Platform.OS === "android") {
+		expect(sendIntent).toHaveBeenCalledWith("android.settings.LOCATION_SOURCE_SETTINGS");
+	} else {
+		expect(openSettings).toHaveBeenCalled();
+	}
 });
 
 test("with no screen mounted, the task adds fixes to the trip in storage", async () => {

@@ -19,6 +19,12 @@ test("recording a first trip", async ({ people, openApp, expectedFailures }) => 
 	await startSampleTrip(page);
 	await drive(page, 4300);
 	await capture(page, "trips-live");
+	await button(page, "Expenses and purpose").click();
+	await expect(text(page, "No expenses")).toBeVisible();
+	await capture(page, "trips-detail-running");
+	await button(page, "Add expense").click();
+	await button(page, "Save").click();
+	await capture(page, "trips-expense-new");
 	expectedFailures.push("ERR_INTERNET_DISCONNECTED");
 	await page.goto("/");
 	await expect(button(page, /^Private trip/)).toBeVisible();
@@ -39,6 +45,7 @@ test("recording a first trip", async ({ people, openApp, expectedFailures }) => 
 	await expect(text(page, "Waiting to upload")).toBeVisible();
 	await capture(page, "trips-queue");
 	await text(page, /still to upload/).click();
+	await capture(page, "trips-queue-menu");
 	await button(page, "Discard trip").click();
 	await capture(page, "trips-discard");
 });
@@ -82,6 +89,7 @@ test("a trip that runs on another phone", async ({ people, openApp }) => {
 	await capture(page, "trips-elsewhere");
 	await button(page, "Open").click();
 	await button(page, "End trip").click();
+	await capture(page, "trips-end-elsewhere");
 	await button(sheet(page), "End trip").click();
 	await button(page, "Generate voucher").click();
 	await capture(page, "trips-confirm-claim");

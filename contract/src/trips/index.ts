@@ -1,4 +1,4 @@
 export * from "./mileage";
-export { maxOutlinePoints, type Trace, traceOf } from "./outline";
+export * from "./outline";
 export * from "./routes";
 export * from "./trip";

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { extendMileage, lowSignalPctOf, noMileage } from "./mileage";
-import { maxOutlinePoints, traceOf } from "./outline";
+import { lowSignalPctOf, noMileage } from "./mileage";
+import { emptyOutlinedMileage, extendOutlinedMileage, maxOutlinePoints, traceOf } from "./outline";
 
 const metresPerDegree = (6_371_000 * Math.PI) / 180;
 
@@ -15,7 +15,7 @@ const measure = (...points) =>
 			at: second * 1000,
 			accuracyM,
 		}))
-		.reduce(extendMileage, noMileage);
+		.reduce(extendOutlinedMileage, emptyOutlinedMileage);
 
 test("only points with an accuracy from 0 to 50 m count", () => {
 	const mileage = measure([0, 0, 0], [90, 5, 50.1], [70, 6, null], [80, 7, -1], [100, 10, 50]);

@@ -1,5 +1,4 @@
 import { distanceM, type Position } from "../places";
-import { emptyOutline, extendOutline, type Outline } from "./outline";
 
 /** A position as the phone measured it, with `at` in milliseconds. */
 export interface Fix extends Position {
@@ -24,21 +23,13 @@ export interface Mileage {
 	gapCount: number;
 	/** The first few. */
 	gaps: { from: number; to: number; metres: number }[];
-	lastGapEnd?: number;
-	outline: Outline;
+	lastGap?: { from: Fix; to: Fix };
 	last?: Fix;
 	firstAccurate?: Fix;
 	lastAccurate?: Fix;
 }
 
-export const noMileage: Mileage = {
-	metres: 0,
-	points: 0,
-	rejected: 0,
-	gapCount: 0,
-	gaps: [],
-	outline: emptyOutline,
-};
+export const noMileage: Mileage = { metres: 0, points: 0, rejected: 0, gapCount: 0, gaps: [] };
 
 /** When a trip is over at the latest. */
 export const tripDeadline = ({ startAt, endAt }: { startAt: number; endAt?: number }): number =>
@@ -50,49 +41,47 @@ export const isDuringTrip = (trip: { startAt: number; endAt?: number }, { at }: 
 export const isAccurate = ({ accuracyM }: Fix): boolean =>
 	accuracyM !== null && accuracyM >= 0 && accuracyM <= maxAccuracyM;
 
+const exceedsMaxSpeed = (metres: number, elapsedMs: number) =>
+	metres * 3600 > maxSpeedKmh * elapsedMs;
+
 export const isJump = (from: Fix, to: Fix): boolean =>
-	distanceM(from, to) * 3600 > maxSpeedKmh * (to.at - from.at);
+	exceedsMaxSpeed(distanceM(from, to), to.at - from.at);
 
 /** A gap lies between two points, or between two accurate ones with only poor ones in between. */
-function startOfGap(
-	{ last, lastAccurate, lastGapEnd = -Infinity }: Mileage,
-	point: Fix,
-	dropped: boolean,
-) {
-	return [last, isAccurate(point) ? lastAccurate : undefined].find(
-		(from) =>
-			from &&
-			from.at >= lastGapEnd &&
-			distanceM(from, point) > gapOverM &&
-			(dropped || point.at - from.at > gapOverMs),
+function findGap({ last, lastAccurate, lastGap }: Mileage, to: Fix, isStepDropped: boolean) {
+	const from = [last, isAccurate(to) ? lastAccurate : undefined].find(
+		(candidate) =>
+			candidate &&
+			candidate.at >= (lastGap?.to.at ?? -Infinity) &&
+			(isStepDropped || to.at - candidate.at > gapOverMs) &&
+			distanceM(candidate, to) > gapOverM,
 	);
+	return from && { from, to };
 }
 
-/** Takes the next point in time. It costs the same at the end of a trip as at its start. */
+/** Adds `point`, which must be later than `before.last`, in constant time. */
 export function extendMileage(before: Mileage, point: Fix): Mileage {
-	const { lastAccurate } = before;
 	const accurate = isAccurate(point);
-	const stepFrom = accurate ? lastAccurate : undefined;
-	const dropped = !!stepFrom && isJump(stepFrom, point);
+	const stepFrom = accurate ? before.lastAccurate : undefined;
+	const stepMetres = stepFrom ? distanceM(stepFrom, point) : 0;
+	const isStepDropped = !!stepFrom && exceedsMaxSpeed(stepMetres, point.at - stepFrom.at);
 
-	const gapStart = startOfGap(before, point, dropped);
-	const gap = gapStart && { from: gapStart.at, to: point.at, metres: distanceM(gapStart, point) };
-
-	let { outline } = before;
-	if (gapStart) outline = extendOutline(outline, gapStart, "gapStart");
-	if (gap || accurate) outline = extendOutline(outline, point, gap ? "gapEnd" : "plain");
+	const gap = findGap(before, point, isStepDropped);
+	const gaps =
+		gap && before.gaps.length < gapsNamed
+			? [...before.gaps, { from: gap.from.at, to: point.at, metres: distanceM(gap.from, point) }]
+			: before.gaps;
 
 	return {
-		metres: before.metres + (stepFrom && !dropped ? distanceM(stepFrom, point) : 0),
+		metres: before.metres + (isStepDropped ? 0 : stepMetres),
 		points: before.points + 1,
-		rejected: before.rejected + (accurate && !dropped ? 0 : 1),
+		rejected: before.rejected + (accurate && !isStepDropped ? 0 : 1),
 		gapCount: before.gapCount + (gap ? 1 : 0),
-		gaps: gap ? [...before.gaps, gap].slice(0, gapsNamed) : before.gaps,
-		lastGapEnd: gap?.to ?? before.lastGapEnd,
-		outline,
+		gaps,
+		lastGap: gap ?? before.lastGap,
 		last: point,
 		firstAccurate: before.firstAccurate ?? (accurate ? point : undefined),
-		lastAccurate: accurate ? point : lastAccurate,
+		lastAccurate: accurate ? point : before.lastAccurate,
 	};
 }
 

@@ -1,4 +1,5 @@
 import type { Position } from "../places";
+import { extendMileage, type Fix, isAccurate, type Mileage, noMileage } from "./mileage";
 
 export const maxOutlinePoints = 500;
 
@@ -13,7 +14,14 @@ export interface Outline {
 	passed: number;
 }
 
-export const emptyOutline: Outline = { corners: [], stride: 1, passed: 0 };
+export interface OutlinedMileage extends Mileage {
+	outline: Outline;
+}
+
+export const emptyOutlinedMileage: OutlinedMileage = {
+	...noMileage,
+	outline: { corners: [], stride: 1, passed: 0 },
+};
 
 /** Every other corner and the last. A gap that loses its end runs on to the next corner. */
 const halved = (corners: Corner[]): Corner[] =>
@@ -22,7 +30,7 @@ const halved = (corners: Corner[]): Corner[] =>
 		return index === corners.length - 1 ? [[lat, lng, afterGap]] : [];
 	});
 
-export function extendOutline(
+function extendOutline(
 	{ corners, stride, passed }: Outline,
 	{ lat, lng }: Position,
 	role: "plain" | "gapStart" | "gapEnd",
@@ -32,6 +40,19 @@ export function extendOutline(
 	return extended.length > maxOutlinePoints
 		? { corners: halved(extended), stride: stride * 2, passed: 0 }
 		: { corners: extended, stride, passed: role === "plain" ? (passed + 1) % stride : 0 };
+}
+
+/** Like `extendMileage`, and also adds `point` to the outline that the map draws. */
+export function extendOutlinedMileage(before: OutlinedMileage, point: Fix): OutlinedMileage {
+	const mileage = extendMileage(before, point);
+	let { outline } = before;
+	if (mileage.lastGap && mileage.gapCount > before.gapCount) {
+		outline = extendOutline(outline, mileage.lastGap.from, "gapStart");
+		outline = extendOutline(outline, point, "gapEnd");
+	} else if (isAccurate(point)) {
+		outline = extendOutline(outline, point, "plain");
+	}
+	return { ...mileage, outline };
 }
 
 export interface Trace {

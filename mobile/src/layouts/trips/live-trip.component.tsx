@@ -14,10 +14,17 @@ interface LiveTripProps {
 	trip: Recording;
 	uploadFailure: Failure | undefined;
 	onAddExpense: () => void;
+	onOpenDetails: () => void;
 	onEnd: () => void;
 }
 
-export function LiveTrip({ trip, uploadFailure, onAddExpense, onEnd }: LiveTripProps) {
+export function LiveTrip({
+	trip,
+	uploadFailure,
+	onAddExpense,
+	onOpenDetails,
+	onEnd,
+}: LiveTripProps) {
 	const { t } = useTranslation("trips");
 	const [ending, setEnding] = useState(false);
 	const { outline, metres, firstAccurate, lastAccurate, last } = trip.mileage;
@@ -26,6 +33,13 @@ export function LiveTrip({ trip, uploadFailure, onAddExpense, onEnd }: LiveTripP
 	return (
 		<Screen
 			title={t("title")}
+			headerButtons={[
+				trip.onServer && {
+					icon: "receipt-text-outline",
+					label: t("live.details"),
+					onPress: onOpenDetails,
+				},
+			]}
 			footer={
 				<>
 					<LiveFigures trip={trip} uploadFailed={!!uploadFailure} />

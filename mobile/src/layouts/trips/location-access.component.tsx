@@ -3,11 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "../../components";
 import { useServices } from "../../services/services-context";
-import type { LocationAccess } from "../../services/trips/trip-location";
+import type { AccessProblem, LocationAccess } from "../../services/trips/trip-location";
 import { selectForeground } from "../../store/connection.slice";
 import { useAppSelector } from "../../store/store";
-
-type AccessProblem = Exclude<LocationAccess, "granted" | "unasked">;
 
 /** Location can be switched off from the quick settings, without leaving the app. */
 const recheckEveryMs = 3000;
@@ -47,7 +45,10 @@ export function AccessNotice({ problem }: { problem: AccessProblem }) {
 			icon="map-marker-off-outline"
 			title={t(`access.${problem}.title`)}
 			text={t(`access.${problem}.text`)}
-			button={{ label: t("access.settings"), onPress: () => void tripLocation.openSettings() }}
+			button={{
+				label: t("access.settings"),
+				onPress: () => void tripLocation.openSettings(problem),
+			}}
 		/>
 	);
 }

@@ -6,6 +6,7 @@ import { Button, ButtonRow, ConfirmSheet, Text } from "../../components";
 import { useStackNavigation } from "../../navigation/stack-params";
 import { pointsUnsent } from "../../services/trips/recording";
 import { useAction } from "../../store/use-action";
+import { ShareVoucherButton } from "./share-voucher-button.component";
 import { EndElsewhereSheet } from "./trip-sheets.component";
 import { formatKm } from "./trip-texts";
 import { useRecordings } from "./use-recordings";
@@ -23,19 +24,7 @@ export function TripActions({ trip }: { trip: PrivateTrip }) {
 	const closeSheet = () => setSheet(undefined);
 	const { voucher } = trip;
 
-	if (voucher) {
-		return (
-			<>
-				{sharing.problem}
-				<Button
-					icon="share-variant-outline"
-					label={t("voucher.share")}
-					action={sharing}
-					onPress={() => sharing.share(voucher.id)}
-				/>
-			</>
-		);
-	}
+	if (voucher) return <ShareVoucherButton voucherId={voucher.id} sharing={sharing} />;
 
 	return (
 		<>

@@ -5,10 +5,12 @@ import { Card, Divider, Figures, Notice, Row, type Stop, Trail } from "../../com
 import { formatLongDay, formatTime } from "../../locales/format";
 import { TripStatusChip } from "./trip-row.component";
 import { durationOf, flagTexts, formatKm } from "./trip-texts";
+import { useCurrentDistanceKm } from "./use-recordings";
 
 /** What a trip's driver and an admin both see of it: everything but the trace. */
 export function TripFacts({ trip }: { trip: TripSummary }) {
 	const { t } = useTranslation("trips");
+	const distanceKm = useCurrentDistanceKm(trip);
 	const stop = (end: "start" | "end", address: string, at: string | null): Stop => ({
 		icon: "map-marker",
 		color: end === "start" ? "done" : "refused",
@@ -28,7 +30,7 @@ export function TripFacts({ trip }: { trip: TripSummary }) {
 				/>
 				<Figures
 					figures={[
-						{ label: t("distance"), value: formatKm(trip.distanceKm) },
+						{ label: t("distance"), value: formatKm(distanceKm) },
 						{ label: t("duration"), value: durationOf(trip) },
 					]}
 				/>

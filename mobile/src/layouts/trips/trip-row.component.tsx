@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Chip, Inline, Row, RowFigure, Text, type Tone } from "../../components";
 import { useStackNavigation } from "../../navigation/stack-params";
 import { formatKm, formatStart, tripTitle } from "./trip-texts";
+import { useCurrentDistanceKm } from "./use-recordings";
 
 const statusTones: Record<TripSummary["status"], Tone> = {
 	active: "refused",
@@ -18,6 +19,7 @@ export function TripStatusChip({ status }: Pick<TripSummary, "status">) {
 
 export function TripRow({ trip }: { trip: TripSummary }) {
 	const navigation = useStackNavigation();
+	const distanceKm = useCurrentDistanceKm(trip);
 	return (
 		<Row
 			title={tripTitle(trip)}
@@ -27,7 +29,7 @@ export function TripRow({ trip }: { trip: TripSummary }) {
 					<TripStatusChip status={trip.status} />
 				</Inline>
 			}
-			trailing={<RowFigure value={formatKm(trip.distanceKm)} />}
+			trailing={<RowFigure value={formatKm(distanceKm)} />}
 			onPress={() => navigation.navigate("Trip", { id: trip.id })}
 		/>
 	);

@@ -57,6 +57,7 @@ export const trips = {
 		recording: "Recording",
 		backTo: "Recording, {{distance}}. Back to the trip",
 		map: "Map of the trip",
+		details: "Expenses and purpose",
 		signal: {
 			good: "Good signal",
 			weak: "Weak signal",

@@ -32,6 +32,7 @@ export function TripsScene({ navigation }: SceneProps<"Trips">) {
 			trip={running}
 			uploadFailure={failures[running.id]}
 			onAddExpense={() => navigation.navigate("NewTripExpense", { id: running.id })}
+			onOpenDetails={() => navigation.navigate("Trip", { id: running.id })}
 			onEnd={() => void end(running.id).catch((error: unknown) => showFailure(failureOf(error)))}
 		/>
 	);

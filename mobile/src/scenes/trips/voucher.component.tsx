@@ -1,8 +1,9 @@
 import { routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { Avatar, Button, Loaded, Row, RowCard, ScrollScreen } from "../../components";
+import { Avatar, Loaded, Row, RowCard, ScrollScreen } from "../../components";
 import { ExpenseList } from "../../layouts/trips/expense-list.component";
+import { ShareVoucherButton } from "../../layouts/trips/share-voucher-button.component";
 import { TripFacts } from "../../layouts/trips/trip-facts.component";
 import { useVoucherSharing } from "../../layouts/trips/use-voucher-sharing";
 import { formatDay, joinParts } from "../../locales/format";
@@ -20,17 +21,7 @@ export function VoucherScene({ route: { params } }: SceneProps<"Voucher">) {
 				<ScrollScreen
 					title={voucher.number}
 					query={query}
-					footer={
-						<>
-							{sharing.problem}
-							<Button
-								icon="share-variant-outline"
-								label={t("voucher.share")}
-								action={sharing}
-								onPress={() => sharing.share(voucher.id)}
-							/>
-						</>
-					}
+					footer={<ShareVoucherButton voucherId={voucher.id} sharing={sharing} />}
 				>
 					<RowCard>
 						<Row

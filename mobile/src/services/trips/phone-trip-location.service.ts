@@ -28,7 +28,12 @@ async function checkAccess(): Promise<LocationAccess> {
 
 export const phoneTripLocation: TripLocation = {
 	checkAccess,
-	openSettings: () => Linking.openSettings(),
+
+	// Android's location switch isn't on the app's settings page. iOS has no public link to its own.
+	openSettings: (problem) =>
+		problem === "servicesOff" && Platform.OS === "android"
+			? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+			: Linking.openSettings(),
 
 	async requestAccess() {
 		const { granted } = await Location.requestForegroundPermissionsAsync();

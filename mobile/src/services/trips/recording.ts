@@ -1,10 +1,10 @@
 import {
-	extendMileage,
+	extendOutlinedMileage,
 	type Fix,
 	isAccurate,
 	isDuringTrip,
-	type Mileage,
-	noMileage,
+	type OutlinedMileage,
+	emptyOutlinedMileage,
 	position,
 	tripDeadline,
 } from "@purser/contract";
@@ -18,7 +18,7 @@ export interface Recording {
 	memberId: string;
 	startAt: number;
 	endAt?: number;
-	mileage: Mileage;
+	mileage: OutlinedMileage;
 	/** The newest points, which don't fill a batch yet. */
 	tail: Fix[];
 	skipped?: Fix;
@@ -31,7 +31,7 @@ export interface Recording {
 
 export const newRecording = (trip: Pick<Recording, "id" | "memberId" | "startAt">): Recording => ({
 	...trip,
-	mileage: noMileage,
+	mileage: emptyOutlinedMileage,
 	tail: [],
 	clock: newFixClock,
 	onServer: false,
@@ -56,7 +56,7 @@ const rounded = ({ lat, lng, accuracyM, at }: Fix): Fix => ({
 const withPoints = (trip: Recording, points: Fix[], skipped?: Fix): Recording => ({
 	...trip,
 	skipped,
-	mileage: points.reduce(extendMileage, trip.mileage),
+	mileage: points.reduce(extendOutlinedMileage, trip.mileage),
 	tail: [...trip.tail, ...points],
 });
 

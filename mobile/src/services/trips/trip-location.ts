@@ -1,14 +1,15 @@
 import type { Fix } from "@purser/contract";
 
-/** Whether a trip can be recorded, or what stands in the way. */
-export type LocationAccess =
-	"granted" | "unasked" | "servicesOff" | "denied" | "foregroundOnly" | "approximate";
+/** A reason that a trip can't be recorded, which only the system settings can resolve. */
+export type AccessProblem = "servicesOff" | "denied" | "foregroundOnly" | "approximate";
+export type LocationAccess = "granted" | "unasked" | AccessProblem;
 
 /** Location that goes on while the phone is locked. */
 export interface TripLocation {
 	checkAccess: () => Promise<LocationAccess>;
 	requestAccess: () => Promise<LocationAccess>;
-	openSettings: () => Promise<void>;
+	/** Opens the settings page on which `problem` can be resolved. */
+	openSettings: (problem: AccessProblem) => Promise<void>;
 	/** Call it once, at module scope: a launch in the background mounts no views. */
 	listen: (onFixes: (fixes: Fix[]) => Promise<void>) => void;
 	/** Android shows the notice for as long as it runs. Starting again revives it. */

@@ -1,4 +1,10 @@
-import { extendMileage, type Fix, type Mileage, noMileage, pointsPerBatch } from "@purser/contract";
+import {
+	extendOutlinedMileage,
+	type Fix,
+	type OutlinedMileage,
+	emptyOutlinedMileage,
+	pointsPerBatch,
+} from "@purser/contract";
 
 import type { Recording } from "./recording";
 
@@ -46,7 +52,7 @@ export function tripStorageIn(storage: KeyValueStorage) {
 	const read = async <Value>(key: string) =>
 		JSON.parse((await storage.getItem(key)) ?? "null") as Value | null;
 	const readMileage = async (id: string, batches: number) =>
-		(await read<Mileage>(mileageKey(id, batches))) ?? noMileage;
+		(await read<OutlinedMileage>(mileageKey(id, batches))) ?? emptyOutlinedMileage;
 
 	async function remove(keys: readonly string[]) {
 		for (const key of keys) await storage.removeItem(key);
@@ -61,7 +67,7 @@ export function tripStorageIn(storage: KeyValueStorage) {
 		while (tail.length >= pointsPerBatch) {
 			const points = tail.splice(0, pointsPerBatch);
 			await write(batchKey(trip.id, batches++), pack(trip.startAt, points));
-			mileage = points.reduce(extendMileage, mileage);
+			mileage = points.reduce(extendOutlinedMileage, mileage);
 		}
 		await write(mileageKey(trip.id, batches), mileage);
 		return { ...trip, tail };
@@ -77,7 +83,7 @@ export function tripStorageIn(storage: KeyValueStorage) {
 				if (!head) continue;
 				const { batches, ...trip } = head;
 				const tail = unpack(trip.startAt, trip.tail);
-				const mileage = tail.reduce(extendMileage, await readMileage(trip.id, batches));
+				const mileage = tail.reduce(extendOutlinedMileage, await readMileage(trip.id, batches));
 				trips.push({ ...trip, tail, mileage });
 			}
 			const inUse = new Set(trips.flatMap(keysOf));

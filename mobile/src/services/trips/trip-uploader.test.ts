@@ -1,6 +1,6 @@
 import { kilometresOf, maxTripMs, routes } from "@purser/contract";
 import { serverForThisFile } from "@purser/test";
-import { straightDrive } from "@purser/test/support/fixes";
+import { fetchAllPoints, straightDrive } from "@purser/test/support/fixes";
 import { launchRecorder, pretendPhone } from "@purser/test/support/pretend-phone";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -40,14 +40,6 @@ function launch(phone, person) {
 		return newest();
 	}
 	return { ...app, client, newest, drive, record };
-}
-
-async function pointsOnServer(driver, params, cursor) {
-	const { items, nextCursor } = await driver.listTripPoints({
-		params,
-		query: { cursor, limit: 200 },
-	});
-	return nextCursor ? [...items, ...(await pointsOnServer(driver, params, nextCursor))] : items;
 }
 
 test("a trip goes up as itself, batches of 100 and its End, and then leaves the phone", async () => {
@@ -130,6 +122,46 @@ test.each([
 	await act(mei, app.newest());
 	await app.drive(straightDrive(100, phone.now));
 	expect([phone.locating, phone.disk.size]).toEqual([false, 0]);
+});
+
+test("a trip that is claimed from another phone stops recording and keeps its points", async () => {
+	const mei = await newDriver();
+	const phone = pretendPhone(Date.now() - 600_000);
+	const app = launch(phone, mei);
+	await app.start(mei.id);
+	await app.upload();
+	const params = app.newest();
+	await mei.endTrip({ params, body: { fromOtherPhone: true } });
+	await mei.createVoucher({ params, body: { confirmMissingEnd: true } });
+
+	await app.drive(straightDrive(100, phone.now));
+	expect(phone.locating).toBe(false);
+	expect(app.newest()).toMatchObject({ pointsSent: 0, mileage: { points: 100 } });
+});
+
+test("another member's queued trip causes no request per fix", async () => {
+	const phone = Object.assign(pretendPhone(Date.now()), { network: unreachable });
+	await launch(phone, await newDriver()).record(5);
+	const requestedPaths = [];
+	phone.network = (send, route) => {
+		requestedPaths.push(route.path);
+		return send();
+	};
+
+	await launch(phone, await newDriver()).record(20);
+	expect(requestedPaths).toEqual(["/me", "/trips"]);
+});
+
+test("a deactivated member's phone stops recording at its next upload", async () => {
+	const mei = await newDriver();
+	const phone = pretendPhone(Date.now());
+	const app = launch(phone, mei);
+	await app.start(mei.id);
+	await app.upload();
+	await org.admin.deactivateMember({ params: mei });
+
+	await app.drive(straightDrive(100, phone.now));
+	expect(phone.locating).toBe(false);
 });
 
 test("a deleted account's trips leave the phone, and other people's stay", async () => {
@@ -226,9 +258,7 @@ test("through kills and a bad network, the server ends with the recorded points 
 		for (const send of late.reverse()) await send();
 
 		recorded.sort((one, other) => one.at - other.at);
-		expect(await pointsOnServer(mei, params)).toEqual(
-			recorded.map((point) => ({ ...point, at: iso(point.at) })),
-		);
+		expect(await fetchAllPoints(mei, params)).toEqual(recorded);
 		expect(await mei.getTrip({ params })).toMatchObject({
 			endAt: iso(at),
 			distanceKm: kilometresOf(mileage.metres),

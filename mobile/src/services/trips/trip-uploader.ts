@@ -2,12 +2,21 @@ import { routes } from "@purser/contract";
 import pLimit from "p-limit";
 
 import type { ApiClient } from "../api/api-client.service";
-import { failureOf } from "../api/failure";
+import { type Failure, failureOf } from "../api/failure";
+import type { Recording } from "./recording";
 import type { TripQueue } from "./trip-queue";
 import type { TripRecorder } from "./trip-recorder";
 
 const iso = (moment: number) => new Date(moment).toISOString();
 const deletedByOwner = 410;
+/** Refusal codes of a trip that accepts no further points. */
+const closedTripCodes = ["trip_claimed", "trip_sealed"];
+
+/** The sign-in under which one upload run started. */
+interface UploadSession {
+	getMemberId: () => Promise<string | undefined>;
+	hasEnded: () => boolean;
+}
 
 /** Sends each trip in order: the trip, its batches, its End. Every step can be repeated. */
 export function createTripUploader(
@@ -51,36 +60,56 @@ export function createTripUploader(
 		return endAt ? sendEnd : undefined;
 	}
 
-	async function sendAll() {
+	/** Returns false if the trip has to wait for its driver to sign in. Throws if a call fails. */
+	async function uploadTrip({ id, memberId }: Recording, session: UploadSession) {
+		for (let step = await nextStep(id); step; step = await nextStep(id)) {
+			if (!(await client.hasSession())) return false;
+			const sessionMemberId = await session.getMemberId();
+			if (session.hasEnded()) return false;
+			if (sessionMemberId !== memberId) {
+				// Its driver was deactivated or replaced, and can no longer reach End.
+				await recorder.end(id);
+				return false;
+			}
+			await step();
+			queue.noteFailure(id, undefined);
+		}
+		return true;
+	}
+
+	/** Returns whether the failure resolves the trip, so that no retry is needed. */
+	async function handleFailure(id: string, failure: Failure) {
+		if (failure.kind === "refused" && failure.status === deletedByOwner) {
+			await recorder.discard(id);
+			return true;
+		}
+		if (failure.kind === "refused" && closedTripCodes.includes(failure.code))
+			await recorder.end(id);
+		queue.noteFailure(id, failure);
+		return false;
+	}
+
+	async function uploadAll() {
 		const signOutsAtStart = signOuts;
 		let me: Promise<{ member: { id: string } | null }> | undefined;
-		let complete = true;
+		const session: UploadSession = {
+			// Asked of the server, because the Redux store isn't loaded in a background launch.
+			getMemberId: async () => (await (me ??= client.call(routes.getMe, {}))).member?.id,
+			hasEnded: () => signOuts !== signOutsAtStart,
+		};
 		await recorder.settled();
 
-		for (const { id, memberId } of await queue.list()) {
-			try {
-				for (let step = await nextStep(id); step; step = await nextStep(id)) {
-					if (!(await client.hasSession())) break;
-					// The server says whose session this is, as the app's state isn't there in the background.
-					const { member } = await (me ??= client.call(routes.getMe, {}));
-					if (member?.id !== memberId || signOuts !== signOutsAtStart) break;
-					await step();
-					queue.noteFailure(id, undefined);
-				}
-			} catch (error) {
-				const failure = failureOf(error);
-				if (failure.kind === "refused" && failure.status === deletedByOwner) {
-					await recorder.discard(id);
-				} else {
-					queue.noteFailure(id, failure);
-					complete = false;
-				}
-			}
+		let isComplete = true;
+		for (const trip of await queue.list()) {
+			const isUploaded = await uploadTrip(trip, session).catch((error: unknown) =>
+				handleFailure(trip.id, failureOf(error)),
+			);
+			isComplete &&= isUploaded;
 		}
-		return complete;
+		return isComplete;
 	}
 
 	let latestRun = Promise.resolve(true);
-	/** Resolves with whether nothing failed. One run that is still waiting serves every caller. */
-	return () => (oneAtATime.pendingCount > 0 ? latestRun : (latestRun = oneAtATime(sendAll)));
+	/** Resolves with false if a trip needs a retry. Callers share a run that is still queued. */
+	return () => (oneAtATime.pendingCount > 0 ? latestRun : (latestRun = oneAtATime(uploadAll)));
 }

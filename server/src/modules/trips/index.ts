@@ -1,13 +1,20 @@
 import "./tables";
 
-import { conflict, type ServerModule } from "../../platform";
+import { sql } from "kysely";
+
+import { conflict, type ServerModule, statement } from "../../platform";
+import { forgetTripsOf } from "./account-deletion";
+import { endActiveTrip, sweepOverdueTrips } from "./ending";
 import { expenseHandlers, mayReadReceipt } from "./expenses";
-import { endTripOf, forgetTripsOf } from "./leaving";
-import { ownTrips, sweepOverdueTrips } from "./own-trips";
 import { pointHandlers } from "./points";
 import { tripHandlers } from "./trips";
 import { monthHandlers } from "./voucher-months";
 import { findVisibleVoucher, voucherHandlers } from "./vouchers";
+
+const countTripsToClaim = statement<{ memberId: string }, { tripsToClaim: number }>(
+	(_db, { memberId }) =>
+		sql`select count(*) as trips_to_claim from trips where member_id = ${memberId} and status = 'ended'`,
+);
 
 export const tripsModule: ServerModule = {
 	name: "trips",
@@ -24,17 +31,16 @@ export const tripsModule: ServerModule = {
 			"You already have a trip running. End that one first.",
 		),
 	},
-	home: (context) =>
-		ownTrips(context)
-			.select((eb) => eb.fn.countAll<number>().as("tripsToClaim"))
-			.where("status", "=", "ended")
-			.executeTakeFirstOrThrow(),
+	async home({ db, actor }) {
+		const [counts = {}] = await countTripsToClaim(db, { memberId: actor.id });
+		return counts;
+	},
 	sweeps: [sweepOverdueTrips],
 	fileReaders: {
 		receipt: mayReadReceipt,
 		voucher: async (context, id) => !!(await findVisibleVoucher(context, id)),
 	},
-	onMemberLeft: endTripOf,
+	onMemberLeft: endActiveTrip,
 	onAccountDeleted: forgetTripsOf,
 	hasRecordedMoney: async ({ db }) =>
 		!!(await db

@@ -1,78 +1,44 @@
-import { lowSignalWarningPct, maxTripMs, type TripFlag, type TripSummary } from "@purser/contract";
+import type { Mileage } from "@purser/contract";
 import { sql } from "kysely";
 
 import {
 	conflict,
 	found,
-	inOrg,
 	type MemberContext,
-	type OrgContext,
+	type OrgDb,
 	Refusal,
-	type System,
+	type Slots,
+	statement,
 } from "../../platform";
+import { endOverdueTrip, isOverdue } from "./ending";
+import { readMileage } from "./stored-mileage";
 import type { TripRow } from "./tables";
 
-/** Start and End in milliseconds, as the distance formula takes them. */
-export const spanOf = ({ startAt, endAt }: TripRow) => ({
-	startAt: Date.parse(startAt),
-	endAt: endAt === null ? undefined : Date.parse(endAt),
-});
-
-export function summaryOf(trip: TripRow): TripSummary {
-	const { startAt, endAt } = spanOf(trip);
-	const isOver = trip.status !== "active";
-	const flagged: Record<TripFlag, boolean> = {
-		lowSignal: trip.lowSignalPct > lowSignalWarningPct,
-		gaps: trip.gapCount > 0,
-		autoEnded: endAt === startAt + maxTripMs,
-		endMissing: isOver && !trip.sealed,
-	};
-	return {
-		...trip,
-		distanceKm: Number(trip.distanceKm),
-		startAddress: trip.startAddress ?? trip.startPlace ?? "",
-		endAddress: trip.endAddress ?? (isOver ? trip.endPlace : null) ?? "",
-		autoEnded: flagged.autoEnded,
-		flags: (Object.keys(flagged) as TripFlag[]).filter((flag) => flagged[flag]),
-	};
+interface TripKey {
+	id: string;
+	memberId: string;
 }
 
-const overdueIfStartedBy = (now: Date) => new Date(now.getTime() - maxTripMs).toISOString();
+/** Every read of a trip or its trace is filtered by its driver here. No role widens the filter. */
+const selectOwnTrip = (db: OrgDb, { id, memberId }: Slots<TripKey>) =>
+	db.selectFrom("trips").selectAll("trips").where("id", "=", id).where("memberId", "=", memberId);
 
-/** Ends the caller's trip if its time is up, or without a caller everyone's. */
-export async function endOverdueTrips({ db, now, actor }: OrgContext): Promise<void> {
-	await db
-		.updateTable("trips")
-		.set({ status: "ended", endAt: sql`start_at + ${maxTripMs} * interval '1 millisecond'` })
-		.where("status", "=", sql.lit("active"))
-		.where("startAt", "<=", overdueIfStartedBy(now))
-		.where((eb) => eb.and({ memberId: actor?.id }))
-		.execute();
-}
-
-export async function sweepOverdueTrips(system: System): Promise<void> {
-	const orgs = await system.ownerDb
-		.selectFrom("trips")
-		.select("orgId")
-		.distinct()
-		.where("status", "=", sql.lit("active"))
-		.where("startAt", "<=", overdueIfStartedBy(system.clock()))
-		.execute();
-	for (const { orgId } of orgs) await inOrg(system, orgId, endOverdueTrips);
-}
-
-/** Every way to a trip or its trace starts here, and no role widens it. */
-export const ownTrips = ({ db, actor }: MemberContext) =>
-	db.selectFrom("trips").where("memberId", "=", actor.id);
+const queryOwnTrip = statement<TripKey, TripRow>(selectOwnTrip);
+const queryOwnTripForUpdate = statement<TripKey, TripRow>((db, key) =>
+	selectOwnTrip(db, key).forUpdate(),
+);
 
 async function findOwnTrip(context: MemberContext, id: string, { lock }: { lock: boolean }) {
+	const { db, actor, now } = context;
+	const queryTrip = lock ? queryOwnTripForUpdate : queryOwnTrip;
+	const key = { id, memberId: actor.id };
+	const [trip] = await queryTrip(db, key);
+	if (!trip || !isOverdue(trip, now)) return trip;
+
 	// The deadline holds even when the sweep runs late.
-	await endOverdueTrips(context);
-	return ownTrips(context)
-		.selectAll()
-		.where("id", "=", id)
-		.$if(lock, (select) => select.forUpdate())
-		.executeTakeFirst();
+	await endOverdueTrip(context, actor.id);
+	const [endedTrip] = await queryTrip(db, key);
+	return endedTrip;
 }
 
 export const readOwnTrip = async (context: MemberContext, id: string): Promise<TripRow> =>
@@ -102,4 +68,25 @@ export async function lockForUpload(context: MemberContext, id: string) {
 		.executeTakeFirst();
 	if (deleted) throw new Refusal(410, "trip_deleted", "You have deleted this trip.");
 	return undefined;
+}
+
+// Both rows are locked: after a lock wait, PostgreSQL re-reads only the rows that it locks.
+const queryTripAndMileageForUpdate = statement<TripKey, TripRow & { mileageJson: string }>(
+	(db, key) =>
+		selectOwnTrip(db, key)
+			.innerJoin("tripMileages", "tripMileages.tripId", "trips.id")
+			.select(sql<string>`mileage::text`.as("mileageJson"))
+			.forUpdate(),
+);
+
+/** `lockForUpload` and `readMileage`, in one round trip for every batch after a trip's first. */
+export async function lockTripAndMileage(context: MemberContext, id: string) {
+	const { db, actor, now } = context;
+	const [row] = await queryTripAndMileageForUpdate(db, { id, memberId: actor.id });
+	if (row && !isOverdue(row, now)) {
+		const { mileageJson, ...trip } = row;
+		return { trip, mileage: JSON.parse(mileageJson) as Mileage };
+	}
+	const trip = found(await lockForUpload(context, id), "trip");
+	return { trip, mileage: await readMileage(db, id) };
 }

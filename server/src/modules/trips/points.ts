@@ -1,61 +1,87 @@
 import {
 	extendMileage,
-	type Fix,
 	isDuringTrip,
+	type Mileage,
+	noMileage,
 	type Routes,
 	routes,
-	traceOf,
 } from "@purser/contract";
-import { sql } from "kysely";
 
-import { type Call, conflict, found, handle, type OrgDb, paginate } from "../../platform";
-import { alreadyClaimed, lockForUpload, readOwnTrip, spanOf, summaryOf } from "./own-trips";
-import { fixOf, measureAfresh, readMileage, saveMileage, selectPoints } from "./stored-mileage";
+import { type Call, conflict, handle, paginate, readCursor, Refusal } from "../../platform";
+import { alreadyClaimed, lockTripAndMileage, readOwnTrip } from "./own-trips";
+import { mergePoints, readPoints, sortAndDeduplicate } from "./point-batches";
+import { appendBatch, type Measurement, saveMeasurement } from "./save-measurement";
+import { findPlaceName, readTrace } from "./stored-mileage";
+import { spanOf, summaryOf } from "./summary";
+import type { TripRow } from "./tables";
 
-/** Answers with the points that were new, in time order. */
-async function insertPoints(db: OrgDb, tripId: string, points: Fix[]): Promise<Fix[]> {
-	const rows = points.map((point) => ({ ...point, at: new Date(point.at) }));
-	const added = await db
-		.insertInto("tripPoints")
-		.columns(["tripId", "at", "lat", "lng", "accuracyM"])
-		.expression(
-			sql`select ${tripId}::uuid, * from json_to_recordset(${JSON.stringify(rows)})
-				as point (at timestamptz, lat float8, lng float8, "accuracyM" float8)`,
-		)
-		.onConflict((repeat) => repeat.doNothing())
-		.returning(["lat", "lng", "accuracyM", "at"])
-		.execute();
-	return added.map(fixOf).sort((one, other) => one.at - other.at);
+/** Bounds the work of measuring a whole trip. One point a second for 12 hours is 43,200. */
+const maxPointsPerTrip = 100_000;
+
+function assertAcceptsPoints(trip: TripRow, newPointCount: number) {
+	if (trip.status === "claimed") throw alreadyClaimed();
+	if (trip.sealed) throw conflict("trip_sealed", "This trip has ended, and takes no more points.");
+	if (trip.pointCount + newPointCount > maxPointsPerTrip) {
+		const limit = maxPointsPerTrip.toLocaleString("en");
+		throw new Refusal(413, "too_large", `A trip has at most ${limit} points.`);
+	}
 }
 
 async function addPoints(call: Call<Routes["addTripPoints"]>) {
 	const { db, params, body } = call;
-	const trip = found(await lockForUpload(call, params.id), "trip");
+	const { trip, mileage: before } = await lockTripAndMileage(call, params.id);
 	const span = spanOf(trip);
-	const during = body.points.map(fixOf).filter((point) => isDuringTrip(span, point));
-	const added = await insertPoints(db, trip.id, during);
-	const [earliest] = added;
-	if (!earliest) return summaryOf(trip);
+	const points = sortAndDeduplicate(
+		body.points
+			.map(({ lat, lng, accuracyM, at }) => ({ lat, lng, accuracyM, at: Date.parse(at) }))
+			.filter((point) => isDuringTrip(span, point)),
+	);
+	const [firstPoint] = points;
+	if (!firstPoint) return summaryOf(trip);
 
-	if (trip.status === "claimed") throw alreadyClaimed();
-	if (trip.sealed) throw conflict("trip_sealed", "This trip has ended, and takes no more points.");
+	async function toMeasurement(mileage: Mileage): Promise<Measurement> {
+		const hasSameStart = mileage.firstAccurate?.at === before.firstAccurate?.at;
+		const startPlace = hasSameStart
+			? trip.startPlace
+			: await findPlaceName(db, mileage.firstAccurate);
+		// New points invalidate the trace and the end place. The End that follows computes both.
+		return { tripId: trip.id, mileage, startPlace, trace: null, endPlace: null };
+	}
 
-	const before = await readMileage(db, trip.id);
-	const followsOn = earliest.at > (before.last?.at ?? -Infinity);
-	const mileage = followsOn
-		? added.reduce(extendMileage, before)
-		: await measureAfresh(db, trip.id);
-	return summaryOf(await saveMileage(db, trip.id, mileage));
+	// The usual case, in constant time: the batch follows every stored point.
+	if (!before.last || firstPoint.at > before.last.at) {
+		assertAcceptsPoints(trip, points.length);
+		const measurement = await toMeasurement(points.reduce(extendMileage, before));
+		return summaryOf(await appendBatch(db, points, measurement));
+	}
+
+	// A repeated batch succeeds even on a sealed trip. A refusal rolls the merge back.
+	const newPointCount = await mergePoints(db, trip.id, points);
+	if (newPointCount === 0) return summaryOf(trip);
+	assertAcceptsPoints(trip, newPointCount);
+	const allPoints = await readPoints(db, trip.id);
+	const measurement = await toMeasurement(allPoints.reduce(extendMileage, noMileage));
+	return summaryOf(await saveMeasurement(db, measurement));
+}
+
+async function listPoints(call: Call<Routes["listTripPoints"]>) {
+	const { db, params, query } = call;
+	const trip = await readOwnTrip(call, params.id);
+	const [cursorBatchLastAt = trip.startAt] = readCursor(query.cursor) ?? [];
+	const points = db
+		.selectFrom("tripPoints")
+		.select(["lat", "lng", "accuracyM", "at"])
+		.where("tripId", "=", trip.id)
+		// Skips earlier batches by index, before the view unnests them.
+		.where("batchLastAt", ">=", cursorBatchLastAt);
+	return paginate(points, query, ["batchLastAt", "at"]);
 }
 
 export const pointHandlers = [
 	handle(routes.addTripPoints, addPoints),
-	handle(routes.listTripPoints, async (call) => {
-		const { id } = await readOwnTrip(call, call.params.id);
-		return paginate(selectPoints(call.db, id), call.query, ["at", "at"]);
-	}),
+	handle(routes.listTripPoints, listPoints),
 	handle(routes.getTripTrace, async (call) => {
 		const { id } = await readOwnTrip(call, call.params.id);
-		return traceOf((await readMileage(call.db, id)).outline);
+		return readTrace(call.db, id);
 	}),
 ];

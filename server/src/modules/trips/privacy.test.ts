@@ -71,8 +71,8 @@ test("an admin who gives the driver's record another address doesn't get the tra
 });
 
 test("a database error that quotes a point is logged without it", async () => {
-	await server.sql("alter table trip_points add constraint broken check (false) not valid");
-	onTestFinished(() => server.sql("alter table trip_points drop constraint broken"));
+	await server.sql("alter table trip_point_batches add constraint broken check (false) not valid");
+	onTestFinished(() => server.sql("alter table trip_point_batches drop constraint broken"));
 	await expect(handInTrip(await hire({ name: "Mei Lin" }), fixes)).rejects.toThrow("500");
 	const log = stdout.mock.calls.join();
 	expect([log.includes("broken"), log.includes(longitude)]).toEqual([true, false]);

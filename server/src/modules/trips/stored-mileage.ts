@@ -1,76 +1,46 @@
 import {
-	extendMileage,
+	emptyOutlinedMileage,
+	extendOutlinedMileage,
 	type Fix,
-	kilometresOf,
-	lowSignalPctOf,
 	type Mileage,
 	noMileage,
+	type Trace,
+	traceOf,
 } from "@purser/contract";
+import { sql } from "kysely";
 
-import type { OrgDb } from "../../platform";
+import { type OrgDb, statement } from "../../platform";
 import { nearestPlace } from "../places";
-import type { TripRow } from "./tables";
+import { readPoints } from "./point-batches";
 
-const placeWithinM = 300;
+const placeRadiusM = 300;
 
-export const fixOf = (point: Omit<Fix, "at"> & { at: string }): Fix => ({
-	...point,
-	at: Date.parse(point.at),
-});
+export const findPlaceName = async (db: OrgDb, point: Fix | undefined): Promise<string | null> =>
+	(point && (await nearestPlace(db, point, placeRadiusM))?.name) ?? null;
 
-export const selectPoints = (db: OrgDb, tripId: string) =>
-	db
-		.selectFrom("tripPoints")
-		.select(["lat", "lng", "accuracyM", "at"])
-		.where("tripId", "=", tripId);
+const queryMileage = statement<{ tripId: string }, { json: string }>(
+	(_db, { tripId }) =>
+		sql`select mileage::text as json from trip_mileages where trip_id = ${tripId}`,
+);
 
 export async function readMileage(db: OrgDb, tripId: string): Promise<Mileage> {
-	const row = await db
-		.selectFrom("tripMileages")
-		// As text, or the camel-case plugin would walk every corner of the outline.
-		.select((eb) => eb.cast<string>("mileage", "text").as("json"))
-		.where("tripId", "=", tripId)
-		.executeTakeFirst();
+	const [row] = await queryMileage(db, { tripId });
 	return row ? (JSON.parse(row.json) as Mileage) : noMileage;
 }
 
-/** From every stored point: for when some arrive out of order, or are removed. */
-export async function measureAfresh(db: OrgDb, tripId: string): Promise<Mileage> {
-	const points = await selectPoints(db, tripId).orderBy("at").execute();
-	return points.map(fixOf).reduce(extendMileage, noMileage);
+/** Computes mileage and trace from all stored points, in linear time. */
+export async function measureTrip(db: OrgDb, tripId: string) {
+	const points = await readPoints(db, tripId);
+	const { outline, ...mileage } = points.reduce(extendOutlinedMileage, emptyOutlinedMileage);
+	return { mileage, trace: traceOf(outline) };
 }
 
-const placeNear = async (db: OrgDb, point: Fix | undefined) =>
-	(point && (await nearestPlace(db, point, placeWithinM))?.name) ?? null;
-
-export async function saveMileage(db: OrgDb, tripId: string, mileage: Mileage): Promise<TripRow> {
-	await db
-		.insertInto("tripMileages")
-		.values({ tripId, mileage: JSON.stringify(mileage) })
-		.onConflict((existing) =>
-			existing
-				.columns(["orgId", "tripId"])
-				.doUpdateSet((eb) => ({ mileage: eb.ref("excluded.mileage").$castTo<string>() })),
-		)
-		.execute();
-
-	const gaps = mileage.gaps.map(({ from, to, metres }) => ({
-		from: new Date(from),
-		to: new Date(to),
-		km: kilometresOf(metres),
-	}));
-	return db
-		.updateTable("trips")
-		.set({
-			distanceKm: kilometresOf(mileage.metres),
-			lowSignalPct: lowSignalPctOf(mileage),
-			pointCount: mileage.points,
-			gapCount: mileage.gapCount,
-			gaps: JSON.stringify(gaps),
-			startPlace: await placeNear(db, mileage.firstAccurate),
-			endPlace: await placeNear(db, mileage.lastAccurate),
-		})
-		.where("id", "=", tripId)
-		.returningAll()
-		.executeTakeFirstOrThrow();
+export async function readTrace(db: OrgDb, tripId: string): Promise<Trace> {
+	const cached = await db
+		.selectFrom("tripMileages")
+		// Selected as text, or Kysely's camel-case plugin would traverse every position.
+		.select((eb) => eb.cast<string | null>("trace", "text").as("json"))
+		.where("tripId", "=", tripId)
+		.executeTakeFirst();
+	return cached?.json ? (JSON.parse(cached.json) as Trace) : (await measureTrip(db, tripId)).trace;
 }

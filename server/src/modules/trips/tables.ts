@@ -28,12 +28,17 @@ export type TripRow = Selectable<TripsTable>;
 declare module "../../platform/database" {
 	interface Tables {
 		trips: TripsTable;
-		tripPoints: { tripId: string; at: Instant; lat: number; lng: number; accuracyM: number | null };
-		tripMileages: {
-			orgId: Generated<string>;
+		tripPointBatches: { tripId: string; firstAt: Instant; lastAt: Instant; points: unknown };
+		/** A read-only view of `tripPointBatches`, with one row per point. */
+		tripPoints: {
 			tripId: string;
-			mileage: ColumnType<unknown, string, string>;
+			batchLastAt: Instant;
+			at: Instant;
+			lat: number;
+			lng: number;
+			accuracyM: number | null;
 		};
+		tripMileages: { tripId: string; mileage: unknown; trace: unknown };
 		deletedTrips: { tripId: string; memberId: string };
 		tripExpenses: {
 			id: Generated<string>;

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { maxTripMs } from "@purser/contract";
 import { batchesOf, handInTrip } from "@purser/dev/server/sample/hand-in-trip";
 import { serverForThisFile, statusCounts } from "@purser/test";
-import { fixAt, straightDrive } from "@purser/test/support/fixes";
+import { fetchAllPoints, fixAt, straightDrive } from "@purser/test/support/fixes";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 const server = await serverForThisFile();
@@ -41,6 +42,68 @@ test("batches give the same distance in any order, however often they come", asy
 		distanceKm: 9,
 		pointCount: 301,
 		flags: [],
+	});
+});
+
+test("interleaved and overlapping batches store each point once, in time order", async () => {
+	const indexBatches = fc.array(
+		fc.array(fc.nat(299), { minLength: 1, maxLength: 100, size: "max" }),
+		{
+			minLength: 2,
+			maxLength: 6,
+		},
+	);
+	const property = fc.asyncProperty(indexBatches, async (batches) => {
+		const { mei, params, startAt, send } = await startedTrip();
+		const fixes = straightDrive(300, startAt);
+		for (const indexes of batches) await send(indexes.map((index) => fixes[index]));
+
+		const sentIndexes = batches.flat();
+		const expected = fixes.filter((_fix, index) => sentIndexes.includes(index));
+		expect(await fetchAllPoints(mei, params, { limit: 70 })).toEqual(expected);
+		expect(await mei.getTrip({ params })).toMatchObject({
+			pointCount: expected.length,
+			distanceKm: expect.closeTo((Math.max(...sentIndexes) - Math.min(...sentIndexes)) * 0.03),
+		});
+	});
+	await fc.assert(property, { numRuns: 8, endOnFailure: true });
+});
+
+test("concurrent batches each count once", async () => {
+	const { mei, params, startAt } = await startedTrip();
+	const [firstBatch, ...laterBatches] = batchesOf(straightDrive(401, startAt));
+	await mei.addTripPoints({ params, body: firstBatch });
+	const uploads = [...laterBatches, ...laterBatches].map(
+		(body) => () => mei.addTripPoints({ params, body }),
+	);
+	await server.race("select from trips where id = $1 for update", [params.id], uploads);
+	expect(await mei.getTrip({ params })).toMatchObject({ pointCount: 401, distanceKm: 12 });
+});
+
+test("a second position for the same instant doesn't replace the first", async () => {
+	const { mei, params, startAt, send } = await startedTrip();
+	const fixes = straightDrive(3, startAt);
+	await send(fixes.slice(0, 2));
+	await send([fixAt(45, fixes[1].at), fixes[2]]);
+	expect(await fetchAllPoints(mei, params)).toEqual(fixes);
+});
+
+test("the trace includes points that arrive after the server has ended the trip", async () => {
+	const { mei, params, startAt, send } = await startedTrip();
+	const fixes = straightDrive(20, startAt);
+	await send(fixes.slice(0, 10));
+	server.clock.travelTo(startAt + maxTripMs);
+	await server.jobs.sweep();
+	await send(fixes.slice(10));
+	expect((await mei.getTripTrace({ params })).stretches.flat()).toHaveLength(20);
+});
+
+test("a batch that would take a trip past 100,000 points is refused", async () => {
+	const { params, startAt, send } = await startedTrip();
+	await server.sql("update trips set point_count = 99999 where id = $1", [params.id]);
+	expect(await send(straightDrive(2, startAt))).toMatchObject({
+		status: 413,
+		body: { message: "A trip has at most 100,000 points." },
 	});
 });
 

@@ -10,21 +10,12 @@ import {
 	hasChanges,
 	invalid,
 	type MemberContext,
-	type OrgContext,
 	paginate,
 } from "../../platform";
+import { endLockedTrip, endOverdueTrip } from "./ending";
 import { readExpenses, removeReceipts } from "./expenses";
-import {
-	endOverdueTrips,
-	lockForUpload,
-	lockUnclaimedTrip,
-	ownTrips,
-	readOwnTrip,
-	spanOf,
-	summaryOf,
-} from "./own-trips";
-import { measureAfresh, saveMileage } from "./stored-mileage";
-import type { TripRow } from "./tables";
+import { lockForUpload, lockUnclaimedTrip, readOwnTrip } from "./own-trips";
+import { summaryOf } from "./summary";
 import { findVoucherOfTrip } from "./vouchers";
 
 async function describeTrip(context: MemberContext, id: string): Promise<PrivateTrip> {
@@ -41,7 +32,7 @@ async function describeTrip(context: MemberContext, id: string): Promise<Private
 }
 
 /** The phone's times are taken as they are, since its points carry the same clock. */
-function checkedEnd(startAt: number, sent: string): number {
+function parseEndAt(startAt: number, sent: string): number {
 	const endAt = Date.parse(sent);
 	if (endAt < startAt) throw invalid({ endAt: "A trip can't end before it starts." });
 	return tripDeadline({ startAt, endAt });
@@ -52,8 +43,9 @@ async function startTrip(call: Call<Routes["startTrip"]>) {
 	const id = body.id ?? randomUUID();
 	if (await lockForUpload(call, id)) return describeTrip(call, id);
 
+	await endOverdueTrip(call, actor.id);
 	const startAt = new Date(body.startAt ?? now);
-	const endAt = body.endAt ? new Date(checkedEnd(startAt.getTime(), body.endAt)) : null;
+	const endAt = body.endAt ? new Date(parseEndAt(startAt.getTime(), body.endAt)) : null;
 	await db
 		.insertInto("trips")
 		.values({ id, memberId: actor.id, status: endAt ? "ended" : "active", startAt, endAt })
@@ -63,26 +55,12 @@ async function startTrip(call: Call<Routes["startTrip"]>) {
 	throw conflict("taken", "Another trip has this id.");
 }
 
-/** Ends a locked trip, or brings its end forward, and removes the points from after it. */
-export async function cutTrip({ db, now }: OrgContext, trip: TripRow, sentEnd?: string) {
-	const span = spanOf(trip);
-	const wanted = sentEnd ? checkedEnd(span.startAt, sentEnd) : Math.max(span.startAt, +now);
-	const endAt = new Date(Math.min(wanted, tripDeadline(span))).toISOString();
-	await db.updateTable("trips").set({ status: "ended", endAt }).where("id", "=", trip.id).execute();
-
-	const { numDeletedRows } = await db
-		.deleteFrom("tripPoints")
-		.where("tripId", "=", trip.id)
-		.where("at", ">", endAt)
-		.executeTakeFirstOrThrow();
-	if (numDeletedRows) await saveMileage(db, trip.id, await measureAfresh(db, trip.id));
-}
-
 async function endTrip(call: Call<Routes["endTrip"]>) {
 	const { db, params, body } = call;
 	const trip = found(await lockForUpload(call, params.id), "trip");
 	if (trip.status !== "claimed") {
-		await cutTrip(call, trip, body.endAt);
+		const endAt = body.endAt ? parseEndAt(Date.parse(trip.startAt), body.endAt) : undefined;
+		await endLockedTrip(call, trip, endAt);
 		if (!body.fromOtherPhone) {
 			await db.updateTable("trips").set({ sealed: true }).where("id", "=", trip.id).execute();
 		}
@@ -99,8 +77,10 @@ async function deleteTrip(call: Call<Routes["deleteTrip"]>) {
 
 export const tripHandlers = [
 	handle(routes.listTrips, async (call) => {
-		await endOverdueTrips(call);
-		const page = await paginate(ownTrips(call).selectAll(), call.query, ["startAt", "id"], "desc");
+		const { db, actor, query } = call;
+		await endOverdueTrip(call, actor.id);
+		const ownTrips = db.selectFrom("trips").selectAll().where("memberId", "=", actor.id);
+		const page = await paginate(ownTrips, query, ["startAt", "id"], "desc");
 		return { ...page, items: page.items.map(summaryOf) };
 	}),
 	handle(routes.startTrip, startTrip),

@@ -14,7 +14,8 @@ import type { InferResult } from "kysely";
 import { type Call, conflict, found, handle, type MemberContext, type OrgDb } from "../../platform";
 import { attachPdf } from "../files";
 import { readExpenses } from "./expenses";
-import { lockOwnTrip, summaryOf } from "./own-trips";
+import { lockOwnTrip } from "./own-trips";
+import { summaryOf } from "./summary";
 
 export const selectVouchers = (db: OrgDb) =>
 	db

@@ -3,22 +3,16 @@ import { sql } from "kysely";
 import type { OrgContext } from "../../platform";
 import { removeFiles } from "../files";
 import { removeReceipts } from "./expenses";
-import { cutTrip } from "./trips";
-
-const lockTripsOf = ({ db }: OrgContext, memberId: string) =>
-	db.selectFrom("trips").selectAll().where("memberId", "=", memberId).forUpdate();
-
-export async function endTripOf(context: OrgContext, memberId: string): Promise<void> {
-	const trip = await lockTripsOf(context, memberId)
-		.where("status", "=", "active")
-		.executeTakeFirst();
-	if (trip) await cutTrip(context, trip);
-}
 
 /** Leaves only what the books need: claimed trips' figures and receipts, without trace or name. */
 export async function forgetTripsOf(context: OrgContext, memberId: string): Promise<void> {
 	const { db } = context;
-	const trips = await lockTripsOf(context, memberId).execute();
+	const trips = await db
+		.selectFrom("trips")
+		.select(["id", "status"])
+		.where("memberId", "=", memberId)
+		.forUpdate()
+		.execute();
 	const claimed = trips.filter(({ status }) => status === "claimed").map(({ id }) => id);
 	const unclaimed = trips.filter(({ status }) => status !== "claimed").map(({ id }) => id);
 
@@ -29,7 +23,7 @@ export async function forgetTripsOf(context: OrgContext, memberId: string): Prom
 		.execute();
 
 	const ofClaimedTrips = sql<boolean>`trip_id = any (${claimed}::uuid[])`;
-	await db.deleteFrom("tripPoints").where(ofClaimedTrips).execute();
+	await db.deleteFrom("tripPointBatches").where(ofClaimedTrips).execute();
 	await db.deleteFrom("tripMileages").where(ofClaimedTrips).execute();
 	// A typed place may be the driver's home.
 	await db
