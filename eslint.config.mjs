@@ -4,6 +4,48 @@ import typescript from "typescript-eslint";
 
 const tests = ["**/*.test.{ts,tsx}", "test/**"];
 
+// The browser preview has all of these, so only a lint rule shows that a phone does not.
+const hermesRules = {
+	"no-restricted-globals": [
+		"error",
+		...[
+			"window",
+			"document",
+			"navigator",
+			"localStorage",
+			"sessionStorage",
+			"location",
+			"crypto",
+			"Buffer",
+			"Iterator",
+			"FinalizationRegistry",
+			"WebAssembly",
+		].map((name) => ({ name, message: "Not available in React Native." })),
+	],
+	"no-restricted-properties": [
+		"error",
+		...["toSorted", "formatRange", "formatRangeToParts", "formatToParts"].map((property) => ({
+			property,
+			message: "Missing or incomplete in Hermes.",
+		})),
+		{ object: "Object", property: "groupBy", message: "Missing in Hermes." },
+		{ object: "Map", property: "groupBy", message: "Missing in Hermes." },
+		{ object: "Array", property: "fromAsync", message: "Missing in Hermes." },
+	],
+	"no-restricted-syntax": [
+		"error",
+		{
+			selector:
+				"MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]",
+			message: "Missing in Hermes.",
+		},
+		{
+			selector: "Property[key.name=/^(signDisplay|notation|compactDisplay)$/]",
+			message: "Hermes on iOS ignores this Intl.NumberFormat option.",
+		},
+	],
+};
+
 export default defineConfig(
 	globalIgnores(["**/dist", "**/.expo", "screens", "test-results"]),
 	expo,
@@ -42,6 +84,7 @@ export default defineConfig(
 				{ name: "date-fns", message: "Metro would bundle all of it. Import date-fns/<function>." },
 				{ name: "@expo/vector-icons", message: "That bundles every icon font. Use Icon." },
 			],
+			...hermesRules,
 		},
 	},
 	{
