@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const navy = "#1C2C7B";
 const appId = String(process.env.APP_ID ?? "app.purser.mobile");
+const buildNumber = Number(process.env.BUILD_NUMBER ?? 1);
 const androidMapKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined;
 
 const cameraPermission =
@@ -19,11 +20,13 @@ export const config: ExpoConfig = {
 	icon: "./src/assets/icon.png",
 	ios: {
 		bundleIdentifier: appId,
+		buildNumber: String(buildNumber),
 		supportsTablet: true,
 		config: { usesNonExemptEncryption: false },
 	},
 	android: {
 		package: appId,
+		versionCode: buildNumber,
 		// Cached lists and unsent trips belong to one person on one phone.
 		allowBackup: false,
 		permissions: [
@@ -59,6 +62,8 @@ export const config: ExpoConfig = {
 				isIosBackgroundLocationEnabled: true,
 				isAndroidBackgroundLocationEnabled: true,
 				isAndroidForegroundServiceEnabled: true,
+				// Android draws only the alpha channel, so the opaque launcher icon would be a white square.
+				androidForegroundServiceIcon: "./src/assets/mark.png",
 			},
 		],
 		["expo-camera", { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
@@ -73,6 +78,7 @@ export const config: ExpoConfig = {
 		],
 		["react-native-maps", { androidGoogleMapsApiKey: androidMapKey }],
 		"./plugins/with-storage-size.js",
+		"./plugins/without-background-fetch.js",
 	],
 	// Android's map crashes without a key, so such a build draws the plain map.
 	extra: { hasAndroidMapKey: !!androidMapKey },
@@ -81,9 +87,11 @@ export const config: ExpoConfig = {
 /** Every production build and export passes through here, and the dev app's doesn't. */
 export default function productionConfig(): ExpoConfig {
 	const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
-	if (apiUrl && URL.parse(apiUrl)?.protocol !== "https:") {
+	// Tools that only read the config, such as `expo prebuild`, need no address.
+	const isRequired = process.env.NODE_ENV === "production";
+	if ((apiUrl || isRequired) && URL.parse(apiUrl ?? "")?.protocol !== "https:") {
 		throw new Error(
-			"EXPO_PUBLIC_API_URL must be an https:// address, as sign-ins and trips are sent to it.",
+			`EXPO_PUBLIC_API_URL must be an https:// URL, but is ${apiUrl ? `"${apiUrl}"` : "not set"}.`,
 		);
 	}
 	return config;

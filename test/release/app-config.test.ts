@@ -1,15 +1,20 @@
+import path from "node:path";
+
+import sharp from "sharp";
 import { expect, test } from "vitest";
 
-import { expo } from "../support/commands";
+import { expo, repoRoot } from "../support/commands";
 
 async function introspect(project, env) {
 	const { stdout } = await expo(project, ["config", "--type", "introspect", "--json"], env);
-	const { extra, _internal } = JSON.parse(stdout);
+	const { extra, _internal, ...config } = JSON.parse(stdout);
 	const { ios, android } = _internal.modResults;
 	const { manifest } = android.manifest;
 	const named = (elements) => Object.fromEntries(elements.map(({ $ }) => [$["android:name"], $]));
 	return {
+		config,
 		extra,
+		mainActivity: manifest.application[0].activity[0],
 		infoPlist: ios.infoPlist,
 		gradleProperties: android.gradleProperties,
 		permissions: Object.entries(named(manifest["uses-permission"])),
@@ -17,9 +22,38 @@ async function introspect(project, env) {
 	};
 }
 
-const built = await introspect("mobile", {
-	EXPO_PUBLIC_API_URL: "https://purser.example.org",
-	GOOGLE_MAPS_API_KEY: undefined,
+const requiredEnv = { EXPO_PUBLIC_API_URL: "https://purser.example.org" };
+const built = await introspect("mobile", { ...requiredEnv, GOOGLE_MAPS_API_KEY: undefined });
+const customBuild = await introspect("mobile", {
+	...requiredEnv,
+	APP_ID: "org.example.staff",
+	BUILD_NUMBER: "12",
+	GOOGLE_MAPS_API_KEY: "a-key",
+});
+
+test("APP_ID and BUILD_NUMBER identify the build on both platforms", () => {
+	expect(customBuild.config).toMatchObject({
+		ios: { bundleIdentifier: "org.example.staff", buildNumber: "12" },
+		android: { package: "org.example.staff", versionCode: 12 },
+	});
+});
+
+test("both platforms open purser:// links", () => {
+	const iosSchemes = built.infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes);
+	const androidSchemes = built.mainActivity["intent-filter"]
+		.flatMap(({ data = [] }) => data)
+		.map(({ $ }) => $["android:scheme"]);
+	expect(iosSchemes).toContain("purser");
+	expect(androidSchemes).toContain("purser");
+});
+
+test("the icons and the splash image are 1024 pixels square", async () => {
+	const { icon, android, plugins } = built.config;
+	const [, splash] = plugins.find(([name]) => name === "expo-splash-screen");
+	for (const imagePath of [icon, android.adaptiveIcon.foregroundImage, splash.image]) {
+		const metadata = await sharp(path.join(repoRoot, "mobile", imagePath)).metadata();
+		expect(metadata, imagePath).toMatchObject({ format: "png", width: 1024, height: 1024 });
+	}
 });
 
 test("Android may locate in the background, and may not listen or read storage", () => {
@@ -46,7 +80,7 @@ test("Android may locate in the background, and may not listen or read storage",
 });
 
 test("iOS may locate in the background, and gives our own reason for each permission", () => {
-	expect(built.infoPlist.UIBackgroundModes).toContain("location");
+	expect(built.infoPlist.UIBackgroundModes).toEqual(["location"]);
 	const reasons = Object.entries(built.infoPlist).filter(([key]) =>
 		/^NS(?!LocalNetwork).*UsageDescription$/.test(key),
 	);
@@ -65,9 +99,9 @@ test("Android has room for many unsent trips", () => {
 	expect(built.gradleProperties).toContainEqual(size);
 });
 
-test("the app knows whether Android has a map key", async () => {
+test("the app knows whether Android has a map key", () => {
 	expect([built.extra.hasAndroidMapKey, built.mapKey]).toEqual([false, undefined]);
-	const { extra, mapKey } = await introspect("mobile", { GOOGLE_MAPS_API_KEY: "a-key" });
+	const { extra, mapKey } = customBuild;
 	expect([extra.hasAndroidMapKey, mapKey["android:value"]]).toEqual([true, "a-key"]);
 });
 
@@ -75,4 +109,9 @@ test("only the dev app can be built for a server without https", async () => {
 	const plain = { EXPO_PUBLIC_API_URL: "http://purser.example.org" };
 	await expect(expo("mobile", ["export", "-p", "ios"], plain)).rejects.toThrow("must be an https");
 	expect((await introspect("dev", plain)).infoPlist.UIBackgroundModes).toContain("location");
+});
+
+test("a production build without a server address is refused", async () => {
+	const exportResult = expo("mobile", ["export", "-p", "ios"], { EXPO_PUBLIC_API_URL: undefined });
+	await expect(exportResult).rejects.toThrow("but is not set");
 });

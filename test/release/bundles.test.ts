@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from "node:fs/promises";
+import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -6,8 +6,8 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 
 import { expo } from "../support/commands";
 
-const folder = await mkdtemp(path.join(tmpdir(), "purser-export-"));
-const read = (file) => readFile(path.join(folder, file), "utf8");
+const outputDirectory = await mkdtemp(path.join(tmpdir(), "purser-export-"));
+const read = (file) => readFile(path.join(outputDirectory, file), "utf8");
 const apiUrl = "https://purser.example.org";
 
 beforeAll(async () => {
@@ -21,12 +21,12 @@ beforeAll(async () => {
 		"android",
 		"--source-maps",
 		"--output-dir",
-		folder,
+		outputDirectory,
 		...bytecode,
 	];
 	await expo("mobile", ["export", ...options], { EXPO_PUBLIC_API_URL: apiUrl });
 });
-afterAll(() => rm(folder, { recursive: true }));
+afterAll(() => rm(outputDirectory, { recursive: true }));
 
 test.each(["ios", "android"])(
 	"the %s bundle holds the app, and nothing from dev/",
@@ -46,3 +46,8 @@ test.each(["ios", "android"])(
 		).toHaveLength(4);
 	},
 );
+
+test.each(["ios", "android"])("the %s bundle is under 5 MB", async (platform) => {
+	const { bundle } = JSON.parse(await read("metadata.json")).fileMetadata[platform];
+	expect((await stat(path.join(outputDirectory, bundle))).size).toBeLessThan(5_000_000);
+});
