@@ -1,39 +1,20 @@
 import * as eva from "@eva-design/eva";
 
-import { fonts } from "./app-theme";
-
 const mapping = eva.mapping as {
 	version: number;
-	strict: Record<string, string | number>;
-	components: Record<"Button" | "Text", never>;
+	components: { Button: { meta: object } };
 };
-const { Button, Text } = mapping.components;
+const { Button } = mapping.components;
 
-const typeScale = {
-	"heading-4": [24, fonts.bold],
-	"heading-6": [18, fonts.semibold],
-	"subtitle-1": [15, fonts.semibold],
-	"subtitle-2": [13, fonts.semibold],
-	"paragraph-1": [15, fonts.regular],
-	"paragraph-2": [13, fonts.regular],
-} as const;
+const buttonVariantGroups = {
+	status: { primary: { default: true }, danger: { default: false } },
+	size: { medium: { default: true } },
+};
 
-// Each weight is a font of its own. Asking Android for a bolder one would bring the system font.
-const typeTokens = Object.entries(typeScale).flatMap(
-	([name, [size, family]]): [string, string | number][] => [
-		[`text-${name}-font-size`, size],
-		[`text-${name}-font-family`, family],
-		[`text-${name}-font-weight`, "normal"],
-	],
-);
-
+/** Eva compiles every combination of variants at launch, so the mapping lists only those in use. */
 export const appMapping = {
 	...mapping,
-	strict: {
-		...mapping.strict,
-		"text-font-family": fonts.regular,
-		...Object.fromEntries(typeTokens),
+	components: {
+		Button: { ...Button, meta: { ...Button.meta, variantGroups: buttonVariantGroups } } as never,
 	},
-	// Eva compiles every variant of every component at launch, so it gets only those in use.
-	components: { Button, Text },
 };

@@ -1,4 +1,5 @@
 import * as eva from "@eva-design/eva";
+import { createContext, use } from "react";
 import { useColorScheme } from "react-native";
 
 const inBothThemes = {
@@ -62,8 +63,12 @@ export const color = Object.fromEntries(
 	Object.keys(light).map((name) => [name, `purser-${name}`]),
 ) as Palette;
 
+/** For the root component, so that the app has one Appearance subscription and not one per Text. */
+export const useSystemPalette = (): Palette => (useColorScheme() === "dark" ? dark : light);
+export const PaletteContext = createContext(light);
+
 /** The colours themselves, for props that aren't styles. */
-export const useColors = (): Palette => (useColorScheme() === "dark" ? dark : light);
+export const useColors = (): Palette => use(PaletteContext);
 
 /** Printed pages are light whatever the phone's theme. */
 export const paperColors: Palette = light;

@@ -13,7 +13,7 @@ import { AppNavigator } from "../navigation/app.navigator";
 import { useAppSelector } from "../store/store";
 import { appIconsPack } from "./app-icons-pack";
 import { appMapping } from "./app-mapping";
-import { evaThemeOf, useColors } from "./app-theme";
+import { evaThemeOf, PaletteContext, useSystemPalette } from "./app-theme";
 
 const fontFiles = {
 	OpenSans_400Regular,
@@ -23,7 +23,7 @@ const fontFiles = {
 };
 
 export function App() {
-	const colors = useColors();
+	const colors = useSystemPalette();
 	const theme = useMemo(() => evaThemeOf(colors), [colors]);
 	const [fontsLoaded, fontError] = useFonts(fontFiles);
 	const starting = useAppSelector((state) => state.session.status === "starting");
@@ -33,10 +33,12 @@ export function App() {
 		<GestureHandlerRootView>
 			<IconRegistry icons={appIconsPack} />
 			<ApplicationProvider mapping={appMapping} theme={theme}>
-				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
-					<AppNavigator />
-					<Flash />
-				</SafeAreaProvider>
+				<PaletteContext value={colors}>
+					<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+						<AppNavigator />
+						<Flash />
+					</SafeAreaProvider>
+				</PaletteContext>
 			</ApplicationProvider>
 		</GestureHandlerRootView>
 	);

@@ -1,32 +1,49 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { useStore } from "react-redux";
 
-import { selectForeground, selectOnline, selectRevision } from "./connection.slice";
-import { useAppSelector } from "./store";
+import type { AppState } from "./store";
 
-const pollEveryMs = 10_000;
+const pollIntervalMs = 10_000;
 
 /**
- * Reloads while the screen is in view: every 10 seconds, on coming back to it, after each write,
- * and when the connection comes or goes. A covered screen or a backgrounded app asks for nothing.
+ * Reloads while the screen is visible: every 10 seconds if `onTimer`, on returning to it, after each
+ * write, and when connectivity changes. A covered screen or a backgrounded app requests nothing.
  */
 export function usePolling(reload: () => unknown, onTimer: boolean): void {
-	const focused = useIsFocused();
-	const inView = useAppSelector(selectForeground) && focused;
-	const occasion = useAppSelector(
-		(state) => inView && `${selectRevision(state)} ${selectOnline(state)}`,
-	);
+	const navigation = useNavigation();
+	const store = useStore<AppState>();
 	const reloadNow = useEffectEvent(reload);
 
-	const lastOccasion = useRef(occasion);
+	// Subscriptions instead of state, so that covering a screen doesn't re-render it.
 	useEffect(() => {
-		if (occasion && occasion !== lastOccasion.current) reloadNow();
-		lastOccasion.current = occasion;
-	}, [occasion]);
+		/** Changes whenever a reload is due. Undefined while the screen isn't visible. */
+		function getReloadKey() {
+			const { foreground, revision, online } = store.getState().connection;
+			return foreground && navigation.isFocused() ? `${revision} ${online}` : undefined;
+		}
 
-	useEffect(() => {
-		if (!inView || !onTimer) return;
-		const timer = setInterval(() => reloadNow(), pollEveryMs);
-		return () => clearInterval(timer);
-	}, [inView, onTimer]);
+		let reloadKey = getReloadKey();
+		let pendingReload: ReturnType<typeof setTimeout> | undefined;
+		function reloadIfDue() {
+			const previousKey = reloadKey;
+			reloadKey = getReloadKey();
+			if (reloadKey === previousKey) return;
+			clearTimeout(pendingReload);
+			// Deferred, since the write may also close this screen, as deleting its record does.
+			if (reloadKey) pendingReload = setTimeout(() => getReloadKey() && reloadNow());
+		}
+
+		const timer = setInterval(() => onTimer && getReloadKey() && reloadNow(), pollIntervalMs);
+		const unsubscribers = [
+			store.subscribe(reloadIfDue),
+			navigation.addListener("focus", reloadIfDue),
+			navigation.addListener("blur", reloadIfDue),
+		];
+		return () => {
+			clearInterval(timer);
+			clearTimeout(pendingReload);
+			for (const unsubscribe of unsubscribers) unsubscribe();
+		};
+	}, [navigation, store, onTimer]);
 }

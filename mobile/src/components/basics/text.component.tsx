@@ -1,16 +1,16 @@
-import { Text as EvaText } from "@ui-kitten/components";
-import type { TextProps as NativeTextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { type ColorName, useColors } from "../../app/app-theme";
+import { type ColorName, fonts, useColors } from "../../app/app-theme";
 
-const variants = {
-	title: { category: "h4", lineHeight: 32 },
-	heading: { category: "h6", lineHeight: 26 },
-	strong: { category: "s1", lineHeight: 21 },
-	body: { category: "p1", lineHeight: 21 },
-	label: { category: "s2", lineHeight: 18 },
-	caption: { category: "p2", lineHeight: 18 },
-};
+// Each weight is its own font family. With a `fontWeight`, Android falls back to the system font.
+const variants = StyleSheet.create({
+	title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
+	heading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 26 },
+	strong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 21 },
+	body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+	label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
+	caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+});
 
 interface TextProps extends NativeTextProps {
 	variant?: keyof typeof variants;
@@ -19,21 +19,19 @@ interface TextProps extends NativeTextProps {
 	centred?: boolean;
 }
 
-export function Text({ variant = "body", color, centred, style, children, ...rest }: TextProps) {
-	const { category, lineHeight } = variants[variant];
-	const shade =
-		useColors()[color ?? (variant === "caption" || variant === "label" ? "hint" : "text")];
+/** Not UI Kitten's Text, which searches the Eva mapping on every render. */
+export function Text({ variant = "body", color, centred, style, ...rest }: TextProps) {
+	const defaultColor = variant === "caption" || variant === "label" ? "hint" : "text";
+	const colorStyle = { color: useColors()[color ?? defaultColor] };
 	return (
-		<EvaText
-			category={category}
-			style={[
-				{ color: shade, lineHeight, flexShrink: 1 },
-				centred && { textAlign: "center" },
-				style,
-			]}
+		<NativeText
+			style={[styles.text, variants[variant], colorStyle, centred && styles.centred, style]}
 			{...rest}
-		>
-			{children as string}
-		</EvaText>
+		/>
 	);
 }
+
+const styles = StyleSheet.create({
+	text: { flexShrink: 1 },
+	centred: { textAlign: "center" },
+});

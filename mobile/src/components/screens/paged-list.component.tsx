@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -24,6 +24,9 @@ export interface PagedListProps<Item> {
 	separateCards?: boolean;
 }
 
+// Anchoring would keep the old first row in position, and hide a new one above it.
+const scrollAnchoring = { disabled: true };
+
 const keyOf = (item: { id: string }) => item.id;
 
 /** A list that pages as it scrolls, with its loading, failed, empty and no-match states. */
@@ -34,21 +37,26 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 	const { primary } = useColors();
 	const refreshControl = usePullToRefresh(list);
 	const items = list.data;
+	const itemCount = items?.length;
 
-	const renderCell = ({ item, index }: { item: Item; index: number }) => {
-		const joinsPrevious = !separateCards && index > 0;
-		const joinsNext = !separateCards && index + 1 !== items?.length;
-		return (
-			<View style={[styles.column, !joinsNext && styles.spaceBelow]}>
-				<View
-					style={[styles.cell, joinsPrevious && styles.openTop, joinsNext && styles.openBottom]}
-				>
-					{renderItem(item)}
-					{joinsNext && <Divider />}
+	// FlashList re-renders every mounted cell when this function changes.
+	const renderCell = useCallback(
+		({ item, index }: { item: Item; index: number }) => {
+			const joinsPrevious = !separateCards && index > 0;
+			const joinsNext = !separateCards && index + 1 !== itemCount;
+			return (
+				<View style={[styles.column, !joinsNext && styles.spaceBelow]}>
+					<View
+						style={[styles.cell, joinsPrevious && styles.openTop, joinsNext && styles.openBottom]}
+					>
+						{renderItem(item)}
+						{joinsNext && <Divider />}
+					</View>
 				</View>
-			</View>
-		);
-	};
+			);
+		},
+		[renderItem, separateCards, itemCount, styles],
+	);
 
 	return (
 		<>
@@ -71,6 +79,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 				)
 			) : (
 				<FlashList
+					tabIndex={0}
 					data={items}
 					renderItem={renderCell}
 					keyExtractor={keyOf}
@@ -78,8 +87,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 					refreshControl={refreshControl}
 					onEndReached={list.loadMore}
 					onEndReachedThreshold={2}
-					// It would hold the old first row in place, and hide a new one above it.
-					maintainVisibleContentPosition={{ disabled: true }}
+					maintainVisibleContentPosition={scrollAnchoring}
 					ListHeaderComponent={
 						<View
 							style={[

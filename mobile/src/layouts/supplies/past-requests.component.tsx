@@ -1,5 +1,5 @@
 import { type RequestSummary, routes } from "@purser/contract";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PagedList, Row, RowCard, Sheet } from "../../components";
@@ -34,7 +34,7 @@ function PastRequestsSheet({ onClose }: { onClose: () => void }) {
 }
 
 /** The catalog's short cut to repeating any past request. */
-export function PastRequests({ last }: { last: RequestSummary }) {
+export const PastRequests = memo(function PastRequests({ last }: { last: RequestSummary }) {
 	const { t } = useTranslation("supplies");
 	const title = useRequestView("supply").title(last);
 	const [choosing, setChoosing] = useState(false);
@@ -51,4 +51,4 @@ export function PastRequests({ last }: { last: RequestSummary }) {
 			{choosing && <PastRequestsSheet onClose={() => setChoosing(false)} />}
 		</>
 	);
-}
+});

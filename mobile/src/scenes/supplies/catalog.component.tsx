@@ -8,10 +8,13 @@ import { PastRequests } from "../../layouts/supplies/past-requests.component";
 import { ReviewButton } from "../../layouts/supplies/review-button.component";
 import { useEmptyCatalog } from "../../layouts/supplies/use-empty-catalog";
 import type { SceneProps } from "../../navigation/stack-params";
-import { cart } from "../../store/cart";
+import { cart, type LineItem } from "../../store/cart";
 import { useList } from "../../store/queries";
 import { useMembership } from "../../store/session";
 import { useAppSelector } from "../../store/store";
+
+// A stable function, so that a change to the cart doesn't re-render the list's cells.
+const renderCatalogRow = (item: LineItem) => <CatalogRow item={item} />;
 
 export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 	const { t } = useTranslation("supplies");
@@ -50,7 +53,7 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 			search={isBare ? undefined : search}
 			list={list}
 			header={lastRequest && !search.q && <PastRequests last={lastRequest} />}
-			renderItem={(item) => <CatalogRow item={item} />}
+			renderItem={renderCatalogRow}
 			empty={emptyState}
 			footer={count > 0 && <ReviewButton count={count} />}
 		/>
