@@ -46,4 +46,7 @@ export const browserDocuments: Documents = {
 		if (!response.ok) throw new Error(`The dev server couldn't print: ${await response.text()}`);
 		return deviceFile(new File([await response.blob()], name, { type: "application/pdf" }));
 	},
+
+	// The browser holds these files in memory only.
+	clearCache: () => undefined,
 };

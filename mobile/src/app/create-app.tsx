@@ -27,7 +27,7 @@ export function createApp(device: DeviceServices): ComponentType {
 	const persistor = persistStore(store);
 
 	function RestoredApp() {
-		useEffect(() => watchSession(store, persistor, client), []);
+		useEffect(() => watchSession(store, persistor, services), []);
 		useEffect(() => watchTrips(store, tracking), []);
 		return <App />;
 	}

@@ -14,6 +14,9 @@ declare module "i18next" {
 }
 
 export function startTranslations(): void {
+	// Hermes on iOS rejects some valid `timeZone` names. Creating a formatter for the default time
+	// zone makes it accept the phone's own, which is usually the organisation's.
+	new Intl.DateTimeFormat();
 	void i18next.use(initReactI18next).init({
 		lng: "en",
 		resources: { en },

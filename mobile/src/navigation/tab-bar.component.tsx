@@ -8,8 +8,13 @@ import { Text, Touchable } from "../components";
 /** Unlike the stock bar, it gives each tab the width its label needs, so five fit at 320 points. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
 	const styles = useStyleSheet(themedStyles);
+	const safeArea = {
+		paddingBottom: insets.bottom,
+		paddingLeft: insets.left,
+		paddingRight: insets.right,
+	};
 	return (
-		<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+		<View role="tablist" style={[styles.bar, safeArea]}>
 			{state.routes.map(({ key, name, params }, index) => {
 				const focused = index === state.index;
 				const { title, tabBarIcon } = descriptors[key]?.options ?? {};

@@ -3,7 +3,7 @@ import { addListener } from "@reduxjs/toolkit";
 import { AppState } from "react-native";
 import type { Persistor } from "redux-persist";
 
-import type { ApiClient } from "../services/api/api-client.service";
+import type { Services } from "../services/services-context";
 import { foregroundChanged, onlineChanged } from "./connection.slice";
 import { knownVersions, serverCache } from "./server-cache";
 import { loadMe } from "./session";
@@ -14,7 +14,11 @@ const reconnectEveryMs = 5000;
 const recheckRolesEveryMs = 60_000;
 
 /** Keeps the store in step with the tokens, the network and the app's state, until stopped. */
-export function watchSession(store: AppStore, persistor: Persistor, client: ApiClient): () => void {
+export function watchSession(
+	store: AppStore,
+	persistor: Persistor,
+	{ client, documents }: Services,
+): () => void {
 	const { dispatch } = store;
 
 	function recheck() {
@@ -33,6 +37,8 @@ export function watchSession(store: AppStore, persistor: Persistor, client: ApiC
 
 	// What counts is whether our server answers, so NetInfo need not ask a third party's.
 	NetInfo.configure({ reachabilityShouldRun: () => false });
+	// iOS mounts the app's views even when it launches it in the background for a location update.
+	dispatch(foregroundChanged(AppState.currentState !== "background"));
 	const appState = AppState.addEventListener("change", (state) => {
 		dispatch(foregroundChanged(state === "active"));
 		if (state === "active") recheck();
@@ -53,6 +59,7 @@ export function watchSession(store: AppStore, persistor: Persistor, client: ApiC
 					knownVersions.clear();
 					dispatch(serverCache.util.resetApiState());
 					await persistor.flush();
+					documents.clearCache();
 				},
 			}),
 		),

@@ -78,6 +78,7 @@ export function PhotoViewer({ ids, startAt = "", onClose }: PhotoViewerProps) {
 		<Modal
 			statusBarTranslucent
 			navigationBarTranslucent
+			supportedOrientations={["portrait", "landscape"]}
 			aria-label={title}
 			onRequestClose={onClose}
 		>

@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { contentColumn, screenEdge } from "../../app/app-theme";
 import type { Query } from "../../store/queries";
 import { Pending } from "../feedback/skeleton.component";
+import { FormScrollView } from "./form-scroll-view.component";
 import { Screen, type ScreenProps } from "./screen.component";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
@@ -16,14 +17,10 @@ interface ScrollScreenProps extends ScreenProps {
 export function ScrollScreen({ hero, children, ...screen }: PropsWithChildren<ScrollScreenProps>) {
 	return (
 		<Screen {...screen}>
-			<ScrollView
-				tabIndex={0}
-				keyboardShouldPersistTaps="handled"
-				refreshControl={usePullToRefresh(screen.query)}
-			>
+			<FormScrollView tabIndex={0} refreshControl={usePullToRefresh(screen.query)}>
 				{hero}
 				<View style={styles.content}>{children}</View>
-			</ScrollView>
+			</FormScrollView>
 		</Screen>
 	);
 }

@@ -7,12 +7,15 @@ import {
 	useRef,
 	useState,
 } from "react";
-import { Animated, ScrollView, View, type ViewStyle } from "react-native";
+import { useTranslation } from "react-i18next";
+import { Animated, View, type ViewStyle } from "react-native";
 import RBSheet from "react-native-raw-bottom-sheet";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { color, contentColumn, screenEdge } from "../../app/app-theme";
 import { Text } from "../basics/text.component";
+import { Notice } from "../feedback/notice.component";
+import { FormScrollView } from "../screens/form-scroll-view.component";
 
 export interface SheetProps {
 	title: string;
@@ -21,7 +24,7 @@ export interface SheetProps {
 	footer?: ReactNode;
 	/** For a list that scrolls by itself: the sheet takes most of the screen's height. */
 	tall?: boolean;
-	/** While it holds typed text, a stray tap or drag doesn't close it. */
+	/** While it holds typed text, a stray tap or drag doesn't close it, and Android's back asks first. */
 	holdOpen?: boolean;
 }
 
@@ -38,10 +41,12 @@ export function Sheet({
 	holdOpen,
 	children,
 }: PropsWithChildren<SheetProps>) {
+	const { t } = useTranslation();
 	const styles = useStyleSheet(themedStyles);
 	const insets = useSafeAreaInsets();
 	const sheet = useRef<ComponentRef<typeof RBSheet>>(null);
 	const [offset] = useState(() => new Animated.Value(-48));
+	const [backRequested, setBackRequested] = useState(false);
 
 	useEffect(() => {
 		const wait = Math.max(0, lastClosedAt + betweenSheetsMs - performance.now());
@@ -62,13 +67,15 @@ export function Sheet({
 			ref={sheet}
 			draggable={!holdOpen}
 			closeOnPressMask={!holdOpen}
-			closeOnPressBack
 			closeDuration={0}
 			onClose={onClose}
 			customModalProps={{
 				statusBarTranslucent: true,
 				navigationBarTranslucent: true,
 				"aria-label": title,
+				// On an iPhone, a modal otherwise rotates the screen to portrait.
+				supportedOrientations: ["portrait", "landscape"],
+				onRequestClose: () => (holdOpen ? setBackRequested(true) : onClose()),
 			}}
 			customAvoidingViewProps={{ behavior: "padding", keyboardVerticalOffset: -insets.bottom }}
 			customStyles={{
@@ -83,13 +90,18 @@ export function Sheet({
 			{tall ? (
 				children
 			) : (
-				<ScrollView
-					style={styles.scroll}
-					contentContainerStyle={styles.content}
-					keyboardShouldPersistTaps="handled"
-				>
+				<FormScrollView style={styles.scroll} contentContainerStyle={styles.content}>
 					{children}
-				</ScrollView>
+				</FormScrollView>
+			)}
+			{holdOpen && backRequested && (
+				<View style={styles.footer}>
+					<Notice
+						tone="waiting"
+						title={t("discard.title")}
+						button={{ label: t("discard.confirm"), onPress: onClose }}
+					/>
+				</View>
 			)}
 			{!!footer && <View style={styles.footer}>{footer}</View>}
 		</RBSheet>

@@ -17,6 +17,8 @@ export interface Documents {
 	shareText: (text: string) => Promise<void>;
 	/** Makes an A4 PDF. The HTML must stand alone: no script, and pictures inline or as data URLs. */
 	print: (page: { name: string; html: string; marginMm: number }) => Promise<DeviceFile>;
+	/** Deletes the app's copies of picked, shared and printed files. */
+	clearCache: () => void;
 }
 
 /** Last in the document, so that it overrules the document's own page rule. */

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
@@ -21,8 +21,20 @@ function deviceFile({ uri, size }: File, name: string, type: string): DeviceFile
 	};
 }
 
-/** Whoever receives a shared file sees the name that it has on disk. */
-const inCache = (name: string) => new File(Paths.cache, name.replace(/[\\/:*?"<>|#%]/g, "-"));
+const getCacheDirectory = () => new Directory(Paths.cache, "documents");
+
+/** The recipient of a shared file sees its name on disk, so `name` is kept as far as possible. */
+function getCacheFile(name: string): File {
+	const directory = getCacheDirectory();
+	directory.create({ idempotent: true });
+	return new File(directory, name.replace(/[\\/:*?"<>|#%]/g, "-"));
+}
+
+async function moveToCache(uri: string, name: string): Promise<File> {
+	const file = getCacheFile(name);
+	await new File(uri).move(file, { overwrite: true });
+	return file;
+}
 
 export const phoneDocuments: Documents = {
 	async pick() {
@@ -30,11 +42,13 @@ export const phoneDocuments: Documents = {
 		const [picked] = (await getDocumentAsync()).assets ?? [];
 		if (!picked) return undefined;
 		const { uri, name, mimeType } = picked;
-		return deviceFile(new File(uri), name, mimeType ?? "application/octet-stream");
+		// The picker's copy has a generated name, which is safe in the URI of an upload.
+		const file = await moveToCache(uri, Paths.basename(uri));
+		return deviceFile(file, name, mimeType ?? "application/octet-stream");
 	},
 
 	async share({ name, type, bytes }) {
-		const file = inCache(name);
+		const file = getCacheFile(name);
 		file.create({ overwrite: true });
 		file.write(new Uint8Array(bytes));
 		await deviceFile(file, name, type).share();
@@ -52,8 +66,11 @@ export const phoneDocuments: Documents = {
 			html: onA4(html, marginMm),
 			margins: { top: margin, right: margin, bottom: margin, left: margin },
 		});
-		const file = inCache(name);
-		await new File(uri).move(file, { overwrite: true });
-		return deviceFile(file, name, "application/pdf");
+		return deviceFile(await moveToCache(uri, name), name, "application/pdf");
+	},
+
+	clearCache() {
+		const directory = getCacheDirectory();
+		if (directory.exists) directory.delete();
 	},
 };
