@@ -8,7 +8,11 @@ const project = (platform) => ({
 	rootDir: path.resolve(import.meta.dirname, "../.."),
 	roots: ["<rootDir>/test/native"],
 	testMatch: ["**/*.test.{ts,tsx}"],
-	setupFiles: ["<rootDir>/test/native/mock-native-modules.ts"],
+	setupFiles: [
+		"<rootDir>/test/native/remove-non-hermes-apis.ts",
+		"<rootDir>/test/native/mock-native-modules.ts",
+	],
+	setupFilesAfterEnv: ["<rootDir>/test/native/fail-on-console-error.ts"],
 	transform: {
 		"\\.m?[jt]sx?$": [
 			"babel-jest",

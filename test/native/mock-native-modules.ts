@@ -27,3 +27,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 
 // React Native's networking is native too, so axios's Node build takes its place.
 jest.mock("axios", () => jest.requireActual("axios/dist/node/axios.cjs"));
+
+// jest-expo's keychain mock stores nothing.
+jest.mock("expo-secure-store", () => {
+	const items = new Map();
+	return {
+		getItemAsync: async (key) => items.get(key) ?? null,
+		setItemAsync: async (key, value) => void items.set(key, value),
+		deleteItemAsync: async (key) => void items.delete(key),
+	};
+});

@@ -6,9 +6,10 @@ export default async function startServer() {
 		execArgv: ["--import", "tsx"],
 	});
 	globalThis.sampleServer = child;
-	process.env.SAMPLE_API_URL = await new Promise((resolve, reject) => {
+	const environment = await new Promise((resolve, reject) => {
 		child
 			.once("message", resolve)
 			.once("exit", () => reject(new Error("The sample server stopped.")));
 	});
+	Object.assign(process.env, environment);
 }
