@@ -21,12 +21,14 @@ import { canteenModule } from "./modules/canteen";
 import { announcementsModule } from "./modules/announcements";
 import { notificationsModule } from "./modules/notifications";
 import type { Clock, Messenger, System } from "./platform";
-import { createOwnerDb, createPool } from "./platform/database";
+import { callTimeouts, createOwnerDb, createPool } from "./platform/database";
+import { startHeartbeat } from "./platform/heartbeat";
 import { serveModules } from "./platform/http/serve-modules";
-import { createJobs, type Jobs } from "./platform/jobs";
+import { createJobs, type Jobs, workerCount } from "./platform/jobs";
 import { migrate } from "./platform/migrate";
 import { platformModule } from "./platform/platform-module";
 import { createSecrets } from "./platform/secrets";
+import { serializeError } from "./platform/serialize-error";
 
 const modules = [
 	platformModule,
@@ -74,22 +76,32 @@ export interface Server {
 export async function createServer(services: ServerServices): Promise<Server> {
 	const { databaseUrl, secretKey, clock, messenger, logLevel, trustProxy } = services;
 	const http = Fastify({
-		// PostgreSQL quotes the failing row in these fields, and rows hold what people wrote.
-		logger: { level: logLevel, redact: { paths: ["err.detail", "err.where"], remove: true } },
+		logger: { level: logLevel, serializers: { err: serializeError } },
 		logController: new LogController({ disableRequestLogging: true }),
+		// A call that arrives on an open connection during shutdown is still served.
+		return503OnClosing: false,
 		trustProxy,
 	});
-	const pool = createPool(databaseUrl, (error) => http.log.warn(error.message));
-	const ownerDb = createOwnerDb(pool);
-	await migrate(pool, ownerDb);
+	const logDatabaseError = (error: Error) => http.log.warn({ err: error });
+	await migrate(databaseUrl, logDatabaseError);
 
+	const heartbeat = startHeartbeat(databaseUrl, logDatabaseError);
+	const stream = heartbeat.createSocket;
+	// Separate pools, so that a burst of mail and a burst of calls don't starve each other.
+	const callPool = createPool(databaseUrl, logDatabaseError, { stream, max: 16, ...callTimeouts });
+	const queuePool = createPool(databaseUrl, logDatabaseError, { stream, max: workerCount });
+
+	const ownerDb = createOwnerDb(callPool);
 	const system = { ownerDb, clock, messenger, modules, secrets: await createSecrets(secretKey) };
 	await serveModules(http, system);
-	const jobs = createJobs(system, pool, http.log);
+	const jobs = createJobs(system, queuePool, http.log);
 
 	async function close() {
+		// A connection whose call is in flight would otherwise stay open for 72 s after its reply.
+		http.server.keepAliveTimeout = 1;
 		await Promise.all([http.close(), jobs.stop()]);
-		await pool.end();
+		await Promise.all([callPool.end(), queuePool.end()]);
+		await heartbeat.stop();
 	}
 	return { http, system, jobs, close };
 }

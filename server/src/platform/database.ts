@@ -37,14 +37,26 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOStri
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
 
-export function createPool(databaseUrl: string, onError: (error: Error) => void): pg.Pool {
+/** Limits how long one call can hold a pooled connection, or locks that other calls wait for. */
+export const callTimeouts = {
+	lock_timeout: 5000,
+	statement_timeout: 30_000,
+	// Releases the locks of a server that is cut off. An export may write its workbook for 60 s.
+	idle_in_transaction_session_timeout: 90_000,
+} satisfies pg.PoolConfig;
+
+export function createPool(
+	databaseUrl: string,
+	onError: (error: Error) => void,
+	config: pg.PoolConfig = {},
+): pg.Pool {
 	const pool = new pg.Pool({
 		connectionString: databaseUrl,
 		types,
-		max: 16,
 		connectionTimeoutMillis: 10_000,
 		// Compiling a plan takes longer than any of our queries does.
 		options: "-c jit=off",
+		...config,
 	});
 	// Without both listeners, a connection that dies takes the process with it.
 	pool.on("error", onError);

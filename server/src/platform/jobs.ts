@@ -4,6 +4,9 @@ import { sql } from "kysely";
 import type pg from "pg";
 
 import type { System } from "./context";
+import { isDatabaseUnavailable } from "./database-errors";
+
+export const workerCount = 4;
 
 export interface Jobs {
 	/** Works the queue, and sweeps each minute, until `stop`. */
@@ -36,14 +39,24 @@ export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogg
 	// The worker's own signal handler would end HTTP calls in flight.
 	const options = { pgPool, taskList, logger, noHandleSignals: true };
 
+	/**
+	 * graphile-worker doesn't await the query that records a job's result, so an outage at that moment
+	 * would crash the process. The job stays locked until `freeAbandonedJobs`, and then runs again.
+	 */
+	function handleUnhandledRejection(error: unknown) {
+		if (!isDatabaseUnavailable(error)) throw error;
+		log.warn({ err: error }, "A job's result could not be recorded.");
+	}
+
 	let runner: Runner | undefined;
 	return {
 		sweep,
 		drain: () => runOnce(options),
 		async start() {
+			process.on("unhandledRejection", handleUnhandledRejection);
 			runner = await run({
 				...options,
-				concurrency: 4,
+				concurrency: workerCount,
 				crontab: "* * * * * sweep ?max=1&priority=-1",
 			});
 		},
@@ -53,11 +66,11 @@ export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogg
 	};
 }
 
-/** No job of ours takes a minute, and a killed server's would stay locked for 4 hours. */
+/** A delivery times out after 10 s, and a killed server's jobs would stay locked for 4 hours. */
 export async function freeAbandonedJobs({ ownerDb }: System): Promise<void> {
 	await sql`
 		select graphile_worker.force_unlock_workers(array(
-			select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '1 minute'))
+			select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '30 seconds'))
 	`.execute(ownerDb);
 }
 

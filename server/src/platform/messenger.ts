@@ -16,16 +16,20 @@ export interface Messenger {
 /** Shorter than the app's 15 seconds, so that the person hears why no code is coming. */
 const timeoutMs = 10_000;
 
-export function smtpSender(url: string, from: string): Messenger["sendMail"] {
+/** Connections are pooled, because a TLS handshake and a login cost more than a message does. */
+export function createSmtpSender(url: string, from: string) {
 	const transport = nodemailer.createTransport({
 		url,
-		connectionTimeout: timeoutMs,
-		greetingTimeout: timeoutMs,
+		pool: true,
+		// More than the job workers use, so that a sign-in code doesn't wait behind queued mail.
+		maxConnections: 8,
 		socketTimeout: timeoutMs,
 	});
-	return async ({ to, subject, text }) => {
-		await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
+	const sendMail: Messenger["sendMail"] = async ({ to, subject, text }) => {
+		const signal = AbortSignal.timeout(timeoutMs);
+		await transport.sendMail({ from, to: { name: "", address: to }, subject, text, signal });
 	};
+	return { sendMail, close: () => transport.close() };
 }
 
 export function webhookSmsSender(url: string): Messenger["sendSms"] {

@@ -4,9 +4,8 @@ import path from "node:path";
 
 import { runMigrations as migrateJobQueue } from "graphile-worker";
 import { type Migration, Migrator, sql } from "kysely";
-import type pg from "pg";
 
-import type { OwnerDb } from "./database";
+import { createOwnerDb, createPool } from "./database";
 
 const serverRoot = path.dirname(
 	createRequire(import.meta.url).resolve("@purser/server/package.json"),
@@ -25,18 +24,24 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 	return migrations;
 }
 
-/** Brings the database up to date. Servers that start together take turns. */
-export async function migrate(pool: pg.Pool, db: OwnerDb): Promise<void> {
-	const turn = await pool.connect();
+/**
+ * Brings the database up to date, under an advisory lock in case servers start together. It has a
+ * pool of its own, because `callTimeouts` must not apply to a migration or to the wait for one.
+ */
+export async function migrate(databaseUrl: string, onError: (error: Error) => void): Promise<void> {
+	const pool = createPool(databaseUrl, onError);
+	const lockClient = await pool.connect();
 	try {
-		await turn.query("select pg_advisory_lock(hashtext('purser migrations'))");
+		await lockClient.query("select pg_advisory_lock(hashtext('purser migrations'))");
 		await migrateJobQueue({ pgPool: pool });
-		const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+		const migrator = new Migrator({ db: createOwnerDb(pool), provider: { getMigrations } });
+		const { error } = await migrator.migrateToLatest();
 		if (error) throw new Error("The database could not be migrated.", { cause: error });
-		// Dumps hold neither roles nor grants, so these are made sure of at every start.
-		await turn.query(await readFile(path.join(serverRoot, "grants.sql"), "utf8"));
+		// Dumps hold neither roles nor grants, so these are applied at every start.
+		await lockClient.query(await readFile(path.join(serverRoot, "grants.sql"), "utf8"));
 	} finally {
+		lockClient.release();
 		// Closing the connection releases the lock.
-		turn.release(true);
+		await pool.end();
 	}
 }
