@@ -16,6 +16,7 @@ interface TileGridProps {
 
 /** In less width than this, measured in the reader's text size, a label goes under its icon. */
 const roomForLabelBesideIcon = 350;
+const maxBadgeCount = 99;
 
 export function TileGrid({ title, tiles, home }: TileGridProps) {
 	const { t } = useTranslation("home");
@@ -31,10 +32,11 @@ export function TileGrid({ title, tiles, home }: TileGridProps) {
 				{tiles.map((tile) => {
 					const label = tile.label();
 					const count = (home && tile.count?.(home)) ?? 0;
+					const badgeText = count > maxBadgeCount ? `${maxBadgeCount}+` : String(count);
 					return (
 						<View key={label} style={styles.cell}>
 							<Touchable
-								aria-label={count > 0 ? t("tileWithCount", { label, count }) : label}
+								aria-label={count > 0 ? t("tileWithCount", { label, badgeText }) : label}
 								style={[styles.tile, stacked && styles.stacked]}
 								onPress={() => open(tile.to)}
 							>
@@ -45,7 +47,7 @@ export function TileGrid({ title, tiles, home }: TileGridProps) {
 								{count > 0 && (
 									<View style={styles.badge}>
 										<Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
-											{count > 99 ? "99+" : count}
+											{badgeText}
 										</Text>
 									</View>
 								)}

@@ -83,11 +83,11 @@ export const invites = {
 
 export const departments = {
 	title: "Departments",
-	hint: "And who approves for each",
+	hint: "Teams and their approvers",
 	search: "Search departments",
 	create: "Create department",
 	new: "New department",
-	edit: "Department",
+	edit: "Edit department",
 	empty: "No departments yet",
 	emptyHint: "Each department's requests go to its approver. Until then, admins decide them all.",
 	createFirst: "Create them under Admin, Departments.",

@@ -56,7 +56,7 @@ export const admin = {
 		timeZoneHint: "Departures, cut-offs and due dates follow it.",
 		utcOffset: "UTC{{offset}}",
 		currencyHint: "It is fixed once the first amount is recorded.",
-		currencyFixed: "Currency, fixed now that amounts are recorded",
+		currencyFixed: "Currency, fixed by recorded amounts",
 		rateHint: "Paid for each kilometre in a private car. Leave it empty to pay none.",
 		modulesHint: "A service that is off disappears for everyone. Its records are kept.",
 	},

@@ -10,5 +10,5 @@ export const home = {
 	showFewer: "Show fewer",
 	services: "Services",
 	work: "Your work",
-	tileWithCount: "{{label}}, {{count}} pending",
+	tileWithCount: "{{label}}, {{badgeText}} pending",
 };

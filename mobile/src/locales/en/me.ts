@@ -20,7 +20,7 @@ export const me = {
 		goesHint: "Your sign-in, contact details and the routes of your trips.",
 		stays: "Kept without your name",
 		staysHint:
-			"Requests, vouchers and payments. If you still owe money, your name stays until it is settled.",
+			"Requests, vouchers and payments. If your staff account or a bill isn't settled, your name stays until it is.",
 		done: "Your account has been deleted",
 	},
 };

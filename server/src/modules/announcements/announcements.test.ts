@@ -94,3 +94,15 @@ test("an archived department can stay in an audience, but can't be added to one"
 	expect((await admin.attempt.updateAnnouncement({ params, body })).status).toBe(200);
 	expect((await admin.attempt.publishAnnouncement({ body })).status).toBe(422);
 });
+
+test("a search of the feed pages from the newest to the oldest", async () => {
+	const { admin } = await server.foundOrg();
+	for (const title of ["Gate 1", "Fire drill", "Gate 2"]) await publish(admin, [], title);
+	const query = { q: "gate", limit: 1 };
+	const first = await admin.listAnnouncements({ query });
+	const second = await admin.listAnnouncements({ query: { ...query, cursor: first.nextCursor } });
+	expect([first, second]).toMatchObject([
+		{ items: [{ title: "Gate 2" }] },
+		{ items: [{ title: "Gate 1" }], nextCursor: null },
+	]);
+});

@@ -9,13 +9,16 @@ import { subDays } from "date-fns";
 import { sql } from "kysely";
 
 import {
+	defineStatementVariants,
 	found,
 	matchesSearch,
 	type MemberContext,
 	type OrgDb,
-	paginate,
+	readCursor,
+	selectPage,
 	type Slots,
 	statement,
+	toPage,
 } from "../../platform";
 import { reachOf } from "./reach";
 
@@ -25,12 +28,13 @@ const daysOnHome = 30;
 interface Reader {
 	memberId: string;
 	departmentId: string | null;
+	isAdmin: boolean;
 }
 
 const isInAudience = ({ departmentId }: Slots<Reader>) =>
 	sql<boolean>`in_audience(a.audience, ${departmentId})`;
 
-const selectAnnouncements = (db: OrgDb, reader: Slots<Reader>) =>
+const selectFeed = (db: OrgDb, reader: Slots<Reader>) =>
 	db
 		.selectFrom("announcements as a")
 		.innerJoin("members as author", "author.id", "a.authorId")
@@ -45,13 +49,14 @@ const selectAnnouncements = (db: OrgDb, reader: Slots<Reader>) =>
 			sql<boolean>`${isInAudience(reader)} and receipt.read_at is null`.as("unread"),
 			sql<boolean>`${isInAudience(reader)} and receipt.delivered_at is null`.as("undelivered"),
 		])
-		.where("a.withdrawn", "is", false);
+		.where("a.withdrawn", "is", false)
+		.where(sql<boolean>`(${reader.isAdmin} or ${isInAudience(reader)})`);
 
-function selectFeed({ db, actor }: MemberContext) {
-	const reader = { memberId: sql.val(actor.id), departmentId: sql.val(actor.departmentId) };
-	const announcements = selectAnnouncements(db, reader);
-	return actsAs(actor, "admin") ? announcements : announcements.where(isInAudience(reader));
-}
+const getReader = ({ actor }: MemberContext): Reader => ({
+	memberId: actor.id,
+	departmentId: actor.departmentId,
+	isAdmin: actsAs(actor, "admin"),
+});
 
 /** Writes nothing once they are delivered, so that a poll stays a read. */
 async function recordDelivery(
@@ -66,18 +71,48 @@ async function recordDelivery(
 	`.execute(db);
 }
 
+interface PageValues extends Reader {
+	searchText: string;
+	afterPublishedAt: string;
+	afterId: string;
+	rowLimit: number;
+}
+
+const selectFeedPage = defineStatementVariants(
+	({ db }, slots: Slots<PageValues>, variant: { hasSearch: boolean; hasCursor: boolean }) => {
+		const searchText = variant.hasSearch ? slots.searchText : undefined;
+		const matching = selectFeed(db, slots).where(matchesSearch("a.search", searchText));
+		return selectPage(matching, ["a.publishedAt", "a.id"], {
+			direction: "desc",
+			after: variant.hasCursor ? [slots.afterPublishedAt, slots.afterId] : undefined,
+			rowLimit: slots.rowLimit,
+		});
+	},
+);
+
 export async function listFeed(
 	context: MemberContext,
 	query: QueryOf<Routes["listAnnouncements"]>,
 ) {
-	const matching = selectFeed(context).where(matchesSearch("a.search", query.q));
-	const page = await paginate(matching, query, ["a.publishedAt", "a.id"], "desc");
+	const { q: searchText = "", cursor, limit } = query;
+	const [afterPublishedAt, afterId] = readCursor(cursor) ?? ["", ""];
+	const rows = await selectFeedPage(
+		context,
+		{ ...getReader(context), searchText, afterPublishedAt, afterId, rowLimit: limit + 1 },
+		{ hasSearch: searchText !== "", hasCursor: Boolean(cursor) },
+	);
+	const page = toPage(rows, limit, (row) => row.pagePosition);
 	await recordDelivery(context, page.items);
 	return page;
 }
 
+const selectAnnouncement = statement((db, slots: Slots<Reader & { id: string }>) =>
+	selectFeed(db, slots).where("a.id", "=", slots.id),
+);
+
 export async function findAnnouncement(context: MemberContext, id: string) {
-	return found(await selectFeed(context).where("a.id", "=", id).executeTakeFirst(), "announcement");
+	const [announcement] = await selectAnnouncement(context.db, { ...getReader(context), id });
+	return found(announcement, "announcement");
 }
 
 export const selectDepartments = (db: OrgDb, ids: string[]) =>
@@ -115,7 +150,7 @@ export async function markRead(context: MemberContext, id: string): Promise<Anno
 }
 
 const selectLatestUnread = statement((db, slots: Slots<Reader & { publishedAfter: string }>) =>
-	selectAnnouncements(db, slots)
+	selectFeed(db, slots)
 		.select(sql<number>`count(*) over ()`.as("unreadCount"))
 		.where(isInAudience(slots))
 		.where("receipt.readAt", "is", null)
@@ -125,12 +160,8 @@ const selectLatestUnread = statement((db, slots: Slots<Reader & { publishedAfter
 );
 
 export async function readUnreadSummary(context: MemberContext): Promise<Home> {
-	const { db, actor, now } = context;
-	const [latest] = await selectLatestUnread(db, {
-		memberId: actor.id,
-		departmentId: actor.departmentId,
-		publishedAfter: subDays(now, daysOnHome).toISOString(),
-	});
+	const publishedAfter = subDays(context.now, daysOnHome).toISOString();
+	const [latest] = await selectLatestUnread(context.db, { ...getReader(context), publishedAfter });
 	if (!latest) return { unreadAnnouncements: 0, latestAnnouncement: null };
 	await recordDelivery(context, [latest]);
 	return { unreadAnnouncements: latest.unreadCount, latestAnnouncement: latest };
