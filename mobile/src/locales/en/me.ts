@@ -17,7 +17,7 @@ export const me = {
 		text: "You leave your organisation and are signed out on every phone. This can't be undone.",
 		textWithoutMembership: "You are signed out on every phone. This can't be undone.",
 		goes: "Removed",
-		goesHint: "Your sign-in, contact details and the routes of your trips.",
+		goesHint: "Your sign-in, contact details, trip routes and unclaimed trips.",
 		stays: "Kept without your name",
 		staysHint:
 			"Requests, vouchers and payments. If your staff account or a bill isn't settled, your name stays until it is.",
