@@ -35,7 +35,7 @@ create table members (
 	active boolean not null default true,
 	joined_at timestamptz,
 	invite_id uuid,
-	-- Set once they have deleted their account. Their name is kept for as long as they owe money.
+	-- Set once they have deleted their account. Their name is kept until their money is settled.
 	erasure text check (erasure in ('nameKept', 'complete')),
 	muted_topics text[] not null default '{}',
 	search text collate "C" generated always as (fold(name)) stored,

@@ -10,7 +10,7 @@ export type { Department } from "./departments";
 export { defaultInviteDays, type Invite } from "./invites";
 export type { Me } from "./joining";
 export { maxCardIdLength, type Member, memberEmail, personName, roleList } from "./members";
-export { type Org, type OrgInput, orgInput, peopleHome } from "./org";
+export { type Org, type OrgInput, orgInput, peopleHome, timeZoneNamePattern } from "./org";
 
 export const peopleRoutes = {
 	...joiningRoutes,

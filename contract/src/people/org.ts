@@ -11,11 +11,17 @@ import {
 	text,
 } from "../core";
 
+/**
+ * PostgreSQL reads offsets and abbreviations differently from Intl, and Hermes on iOS throws for
+ * aliases such as US/Eastern, so only UTC and Region/City names are accepted.
+ */
+export const timeZoneNamePattern =
+	/^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/;
+
 function isTimeZone(name: string): boolean {
 	try {
 		new Intl.DateTimeFormat("en", { timeZone: name });
-		// PostgreSQL reads offsets and abbreviations differently from Intl, so only places pass.
-		return name === "UTC" || name.includes("/");
+		return timeZoneNamePattern.test(name);
 	} catch {
 		return false;
 	}

@@ -35,7 +35,7 @@ export const accountsModule: ServerModule = {
 		),
 	},
 	// Includes a positive balance, which can't be paid out once the member's name is erased.
-	isOwedMoneyBy: async (context, memberId) =>
+	hasUnsettledMoney: async (context, memberId) =>
 		!new Big((await readAccount(context, memberId)).balance).eq(0),
 	async hasRecordedMoney({ db }) {
 		const recorded = await db

@@ -51,6 +51,18 @@ test("readers who move or leave drop out of both sides of the rate", async () =>
 	});
 });
 
+test("a reader who leaves drops out of the rate of an announcement to everyone", async () => {
+	const { admin, mei, daniel } = await staffedOrg(server);
+	const params = await publish(admin, []);
+	for (const reader of [mei, daniel]) await reader.markAnnouncementRead({ params });
+	await admin.deactivateMember({ params: mei });
+	expect(await admin.getAnnouncement({ params })).toMatchObject({
+		audienceSize: 3,
+		readCount: 1,
+		readRatePct: 33.3,
+	});
+});
+
 test("only the audience can fetch it, as edited, and nobody once it is withdrawn", async () => {
 	const { admin, assembly, tomas } = await staffedOrg(server);
 	const params = await publish(admin, [assembly.id]);

@@ -9,21 +9,27 @@ type Addressed = Pick<Announcement, "id" | "audience">;
 export const audienceOf = (db: OrgDb, { audience }: Addressed) =>
 	db
 		.selectFrom("members as m")
-		.where(sql<boolean>`m.active and in_audience(${audience}, m.department_id)`);
-
-/** Counting starts from the audience and not the receipts, so the rate can't pass 100%. */
-const audienceWithReceipts = (db: OrgDb, announcement: Addressed) =>
-	audienceOf(db, announcement).leftJoin("announcementReceipts as receipt", (join) =>
-		join.onRef("receipt.memberId", "=", "m.id").on("receipt.announcementId", "=", announcement.id),
-	);
+		.where(sql<boolean>`m.active`)
+		.$if(audience.length > 0, (all) =>
+			all.where(sql<boolean>`m.department_id = any (${audience})`),
+		);
 
 export async function reachOf(db: OrgDb, announcement: Addressed): Promise<AnnouncementReach> {
-	const counts = await audienceWithReceipts(db, announcement)
+	const audience = audienceOf(db, announcement);
+	// For an audience of everyone, excluding the deactivated is cheaper than joining all members.
+	const isFromAudience =
+		announcement.audience.length === 0
+			? sql<boolean>`member_id not in (select id from members where not active)`
+			: sql<boolean>`member_id in ${audience.select("m.id")}`;
+	const counts = await db
+		.selectFrom("announcementReceipts")
 		.select(({ fn }) => [
-			fn.countAll<number>().as("audienceSize"),
-			fn.count<number>("receipt.deliveredAt").as("deliveredCount"),
-			fn.count<number>("receipt.readAt").as("readCount"),
+			audience.select(fn.countAll<number>().as("count")).$asScalar().as("audienceSize"),
+			fn.countAll<number>().as("deliveredCount"),
+			fn.count<number>("readAt").as("readCount"),
 		])
+		.where("announcementId", "=", announcement.id)
+		.where(isFromAudience)
 		.executeTakeFirstOrThrow();
 	// Rounded down, so that 100% means everyone.
 	return {
@@ -37,7 +43,12 @@ export async function listNonReaders(
 	announcement: Addressed,
 	query: QueryOf<Routes["listAnnouncementNonReaders"]>,
 ) {
-	const nonReaders = audienceWithReceipts(db, announcement)
+	const nonReaders = audienceOf(db, announcement)
+		.leftJoin("announcementReceipts as receipt", (join) =>
+			join
+				.onRef("receipt.memberId", "=", "m.id")
+				.on("receipt.announcementId", "=", announcement.id),
+		)
 		.leftJoin("departments as d", "d.id", "m.departmentId")
 		.select(["m.id", "m.name", "d.name as departmentName"])
 		.select(sql<boolean>`receipt.delivered_at is not null`.as("delivered"))

@@ -35,7 +35,8 @@ export const dormitoryModule: ServerModule = {
 	},
 	home: readDormitoryHome,
 	onMemberLeft: freeBedsOf,
-	isOwedMoneyBy: async (context, memberId) => (await sumOutstanding(context, memberId)).count > 0,
+	hasUnsettledMoney: async (context, memberId) =>
+		(await sumOutstanding(context, memberId)).count > 0,
 	hasRecordedMoney: async ({ db }) =>
 		(await db.selectFrom("feeBills").select("id").limit(1).executeTakeFirst()) !== undefined,
 	async usesBuilding(db, buildingId) {

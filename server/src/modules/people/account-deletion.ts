@@ -23,9 +23,9 @@ async function eraseAnswersMentioning(db: OrgDb, details: readonly (string | nul
 		.execute();
 }
 
-async function eraseNameUnlessOwing(context: OrgContext, id: string) {
+async function eraseNameIfSettled(context: OrgContext, id: string) {
 	const { db, modules } = context;
-	for (const module of modules) if (await module.isOwedMoneyBy?.(context, id)) return;
+	for (const module of modules) if (await module.hasUnsettledMoney?.(context, id)) return;
 	await eraseAnswersMentioning(db, [id, (await readMember(db, id)).name]);
 	await db
 		.updateTable("members")
@@ -58,7 +58,7 @@ async function eraseMember(context: OrgContext, account: Account, id: string) {
 
 	await db.deleteFrom("idempotencyKeys").where("accountId", "=", account.id).execute();
 	await eraseAnswersMentioning(db, [id, member.email, member.phone]);
-	await eraseNameUnlessOwing(context, id);
+	await eraseNameIfSettled(context, id);
 	await logChange(
 		{ ...context, actor: member },
 		{ subject: "member", subjectId: id, action: "deleted" },
@@ -92,7 +92,7 @@ export async function deleteAccount(system: System, account: Account): Promise<v
 	await removeSignIn(system, account);
 }
 
-/** A name that was kept for a debt goes once the debt is settled. */
+/** Erases each kept name once no module reports `hasUnsettledMoney` for its member. */
 export async function sweepKeptNames(system: System): Promise<void> {
 	const kept = await system.ownerDb
 		.selectFrom("members")
@@ -100,5 +100,5 @@ export async function sweepKeptNames(system: System): Promise<void> {
 		.where(sql<boolean>`erasure = 'nameKept'`)
 		.execute();
 	for (const { orgId, id } of kept)
-		await inOrg(system, orgId, (context) => eraseNameUnlessOwing(context, id));
+		await inOrg(system, orgId, (context) => eraseNameIfSettled(context, id));
 }

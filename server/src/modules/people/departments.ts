@@ -1,4 +1,4 @@
-import { actsAs, type Department, routes } from "@purser/contract";
+import { type Department, routes } from "@purser/contract";
 import { sql } from "kysely";
 
 import {
@@ -13,6 +13,7 @@ import {
 } from "../../platform";
 import { logChange, valueChange } from "./change-log";
 import { lockOrg } from "./lock-org";
+import { hasActiveRole } from "./role-holders";
 
 const selectDepartments = (db: OrgDb) =>
 	db
@@ -41,13 +42,7 @@ export async function requireDepartment(db: OrgDb, id: string | null | undefined
 }
 
 async function requireApprover(db: OrgDb, id: string | null | undefined) {
-	if (!id) return;
-	const member = await db
-		.selectFrom("members")
-		.select(["roles", "active"])
-		.where("id", "=", id)
-		.executeTakeFirst();
-	if (!member?.active || !actsAs(member, "approver")) {
+	if (id && !(await hasActiveRole(db, id, "approver"))) {
 		throw invalid({ approverId: "Choose a member who has the approver role." });
 	}
 }

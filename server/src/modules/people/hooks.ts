@@ -6,8 +6,8 @@ declare module "../../platform/context" {
 		onMemberLeft?: (context: OrgContext, memberId: string) => Promise<void>;
 		/** Removes what is personal, after `onMemberLeft`, when someone deletes their account. */
 		onAccountDeleted?: (context: OrgContext, memberId: string) => Promise<void>;
-		/** A member who owes money keeps their name when they delete their account. */
-		isOwedMoneyBy?: (context: OrgContext, memberId: string) => Promise<boolean>;
+		/** A member who owes or is owed money keeps their name when they delete their account. */
+		hasUnsettledMoney?: (context: OrgContext, memberId: string) => Promise<boolean>;
 		/** Once any module has recorded an amount, the organisation's currency is fixed. */
 		hasRecordedMoney?: (context: OrgContext) => Promise<boolean>;
 	}

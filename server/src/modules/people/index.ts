@@ -19,7 +19,7 @@ import { settingsHandlers } from "./settings";
 export { logChange } from "./change-log";
 export { buildMemberSearch } from "./member-search";
 export { createOrg, inviteAdmin } from "./orgs";
-export { holdersOf } from "./role-holders";
+export { hasActiveRole, holdersOf } from "./role-holders";
 
 export const peopleModule: ServerModule = {
 	handlers: [

@@ -1,4 +1,4 @@
-import type { Role } from "@purser/contract";
+import { actsAs, type Role } from "@purser/contract";
 import { sql } from "kysely";
 
 import type { OrgDb } from "../../platform";
@@ -13,3 +13,13 @@ export const holdersOf = (db: OrgDb, role: Exclude<Role, "employee">) =>
 			sql<boolean>`holder.active and holder.roles <> '{employee}'
 				and ${sql.lit(role)} = any (holder.roles) and holder.auth_subject is not null`,
 		);
+
+/** Whether `memberId` is active and acts as `role`. Unlike in `holdersOf`, they need not have joined. */
+export async function hasActiveRole(db: OrgDb, memberId: string, role: Role): Promise<boolean> {
+	const member = await db
+		.selectFrom("members")
+		.select(["roles", "active"])
+		.where("id", "=", memberId)
+		.executeTakeFirst();
+	return !!member?.active && actsAs(member, role);
+}

@@ -28,8 +28,16 @@ describe("work routes", () => {
 		admin: [
 			...approverRoutes,
 			...storekeeperRoutes,
-			...["updateOrg", "getMember", "exportMembers", "createInvite", "listLoggedChanges"],
-			...["createVehicle", "createBusRoute", "createFee", "createMenu", "publishAnnouncement"],
+			"updateOrg",
+			"getMember",
+			"exportMembers",
+			"createInvite",
+			"listLoggedChanges",
+			"createVehicle",
+			"createBusRoute",
+			"createFee",
+			"createMenu",
+			"publishAnnouncement",
 		],
 	};
 	const workRoutes = new Set(Object.values(expectedRoutesByRole).flat());

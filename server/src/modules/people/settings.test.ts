@@ -53,6 +53,7 @@ describe("settings", () => {
 	test.each([
 		{ timeZone: "Mars/Olympus" },
 		{ timeZone: "+02:00" },
+		{ timeZone: "US/Eastern" },
 		{ ratePerKm: "0" },
 		{ ratePerKm: "3,500" },
 		{ name: " " },

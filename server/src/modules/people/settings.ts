@@ -1,4 +1,10 @@
-import { type BodyOf, type Named, type Routes, routes } from "@purser/contract";
+import {
+	type BodyOf,
+	type Named,
+	type Routes,
+	routes,
+	timeZoneNamePattern,
+} from "@purser/contract";
 import { sql } from "kysely";
 
 import {
@@ -20,7 +26,7 @@ const timeZones = sql<{ id: string; utcOffset: string; search: string }>`(
 		case when utc_offset < '0' then to_char(-utc_offset, '-HH24:MI')
 			else to_char(utc_offset, '+HH24:MI') end as utc_offset
 	from pg_timezone_names
-	where name ~ '^(UTC$|(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)'
+	where name ~ ${timeZoneNamePattern.source}
 )`.as("zone");
 
 const currencyNames = new Intl.DisplayNames("en", { type: "currency" });

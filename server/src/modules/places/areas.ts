@@ -10,6 +10,7 @@ import {
 	type OrgDb,
 	paginate,
 } from "../../platform";
+import { hasActiveRole } from "../people";
 import { requireBuilding } from "./known-places";
 
 const selectAreas = (db: OrgDb) =>
@@ -39,13 +40,7 @@ function listAreas(db: OrgDb, query: QueryOf<Routes["listAreas"]>) {
 }
 
 async function requireTechnician(db: OrgDb, id: string | null | undefined) {
-	if (!id) return;
-	const member = await db
-		.selectFrom("members")
-		.select(["roles", "active"])
-		.where("id", "=", id)
-		.executeTakeFirst();
-	if (!member?.active || !member.roles.includes("service")) {
+	if (id && !(await hasActiveRole(db, id, "service"))) {
 		throw invalid({ technicianId: "Choose a member who has the service staff role." });
 	}
 }
