@@ -44,8 +44,9 @@ test("an in-app message opens its record", async ({ server, openApp }) => {
 	const { mei, daniel, addItem, ask } = await staffedOrg(server);
 	const page = await openApp(daniel, "/me");
 	await page.clock.install();
-	// The notifier reports only what is created after its first poll has finished.
-	await page.reload({ waitUntil: "networkidle" });
+	await page.reload({ waitUntil: "commit" });
+	// The notifier reports only requests that its first poll did not return.
+	await page.waitForResponse(/\/requests\?view=mine/);
 
 	await ask(mei, [await addItem("Paper", 9), 1]);
 	await page.clock.fastForward(10_000);

@@ -2,8 +2,14 @@ import { button, expect, test, text } from "../support/browser";
 import { hoursFromNow } from "../support/fleet";
 
 const serviceTiles = [
-	...["Supplies", "Private trip", "Commute", "Official car", "Repairs"],
-	...["Visitors", "Dormitory", "Canteen", "News"],
+	"Supplies",
+	"Private trip",
+	"Commute",
+	"Official car",
+	"Repairs",
+	"Visitors",
+	"Dormitory",
+	"Canteen",
 ];
 const workTilesByRole = {
 	employee: [],

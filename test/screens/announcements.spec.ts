@@ -6,6 +6,7 @@ test("announcements", async ({ server, people, openApp }) => {
 	await expect(text(page, "Purser is here")).toBeVisible();
 	await capture(page, "announcements-feed");
 	await text(page, "North gate closed on Friday").click();
+	await expect(text(page, "Reach")).toBeVisible();
 	await capture(page, "announcements-detail");
 	await text(page, "Who hasn't read it").click();
 	await capture(page, "announcements-non-readers");
@@ -19,7 +20,4 @@ test("announcements", async ({ server, people, openApp }) => {
 	const empty = await openApp((await server.foundOrg()).admin, "/announcements");
 	await expect(text(empty, "No announcements yet")).toBeVisible();
 	await capture(empty, "announcements-empty");
-	await empty.goto("/me/notifications");
-	await expect(text(empty, "Low stock")).toBeVisible();
-	await capture(empty, "announcements-notification-settings");
 });

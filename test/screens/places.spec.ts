@@ -26,6 +26,11 @@ test("a new organisation's places", async ({ server, openApp }) => {
 	const page = await openApp((await server.foundOrg()).admin, "/admin/buildings");
 	await expect(text(page, "No buildings yet")).toBeVisible();
 	await capture(page, "places-buildings-empty");
+	for (const list of ["saved-places", "areas"]) {
+		await page.goto(`/admin/${list}`);
+		await expect(text(page, /^No .+ yet$/)).toBeVisible();
+		await capture(page, `places-${list}-empty`);
+	}
 	await page.goto("/admin/areas/new");
 	await expect(button(page, "Create building")).toBeVisible();
 	await capture(page, "places-area-first");

@@ -37,4 +37,7 @@ test("Me", async ({ people, openApp }) => {
 	await button(page, "Back").click();
 	await button(page, "Delete account").click();
 	await capture(page, "me-delete-account");
+	await page.goto("/me/notifications");
+	await expect(text(page, "Your requests")).toBeVisible();
+	await capture(page, "me-notifications");
 });

@@ -21,6 +21,8 @@ export interface Link extends Audience {
 
 export interface Tile extends Link {
 	count?: (home: Home) => number | undefined;
+	/** Set when `count` is of bookings that need no action, which get a muted badge. */
+	isCountMuted?: boolean;
 }
 
 export interface Tab extends Audience {

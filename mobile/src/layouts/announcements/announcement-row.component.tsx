@@ -32,11 +32,12 @@ export function AnnouncementRow({ announcement }: { announcement: Announcement }
 	);
 }
 
-export function LatestAnnouncement({ home: { latestAnnouncement } }: { home: Home }) {
+export function LatestAnnouncement({ home }: { home: Home }) {
+	const { latestAnnouncement, unreadAnnouncements = 1 } = home;
 	const { t } = useTranslation("announcements");
 	if (!latestAnnouncement) return null;
 	return (
-		<Section title={t("latest")}>
+		<Section title={t("latest", { count: unreadAnnouncements })}>
 			<RowCard>
 				<AnnouncementRow announcement={latestAnnouncement} />
 			</RowCard>

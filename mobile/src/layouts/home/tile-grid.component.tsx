@@ -45,8 +45,12 @@ export function TileGrid({ title, tiles, home }: TileGridProps) {
 									{label}
 								</Text>
 								{count > 0 && (
-									<View style={styles.badge}>
-										<Text variant="label" color="onAccent" maxFontSizeMultiplier={1.3}>
+									<View style={[styles.badge, tile.isCountMuted && styles.mutedBadge]}>
+										<Text
+											variant="label"
+											color={tile.isCountMuted ? "primary" : "onAccent"}
+											maxFontSizeMultiplier={1.3}
+										>
 											{badgeText}
 										</Text>
 									</View>
@@ -85,4 +89,5 @@ const themedStyles = StyleService.create({
 		borderRadius: radius.pill,
 		backgroundColor: color.accent,
 	},
+	mutedBadge: { backgroundColor: color.tint },
 });

@@ -1,11 +1,12 @@
 export const announcements = {
 	title: "Announcements",
-	tile: "News",
 	one: "Announcement",
-	latest: "Latest announcement",
+	latest_one: "Latest announcement",
+	latest_other: "Latest announcement · {{count}} unread",
 	unread: "Unread",
 	everyone: "Everyone",
 	to: "To {{audience}}",
+	toEveryone: "To everyone",
 	edited: "edited",
 	empty: {
 		title: "No announcements yet",

@@ -27,7 +27,7 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementDetail 
 		>
 			<Card>
 				<TextField form={form} name="title" label={t("form.title")} />
-				<TextField form={form} name="body" label={t("form.body")} multiline />
+				<TextField form={form} name="body" label={t("form.body")} multiline numberOfLines={10} />
 				<RecordField
 					form={form}
 					name="audience"
@@ -38,7 +38,7 @@ function AnnouncementForm({ announcement }: { announcement?: AnnouncementDetail 
 					known={departments}
 					source={{
 						route: routes.listDepartments,
-						describe: ({ name }) => ({ title: name, icon: "account-group-outline" }),
+						describe: ({ name }) => ({ title: name, icon: "sitemap-outline" }),
 					}}
 				/>
 			</Card>

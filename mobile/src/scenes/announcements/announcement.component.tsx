@@ -44,7 +44,7 @@ export function AnnouncementScene({ route: { params }, navigation }: SceneProps<
 		<Loaded query={query} title={t("one")}>
 			{(announcement) => {
 				const { title, body, authorName, publishedAt, editedAt, departments } = announcement;
-				const audience = departments.map(({ name }) => name).join(", ") || t("everyone");
+				const audience = departments.map(({ name }) => name).join(", ");
 				return (
 					<ScrollScreen
 						title={t("one")}
@@ -70,7 +70,7 @@ export function AnnouncementScene({ route: { params }, navigation }: SceneProps<
 								subtitle={joinParts(
 									formatMoment(publishedAt),
 									editedAt && t("edited"),
-									t("to", { audience }),
+									audience ? t("to", { audience }) : t("toEveryone"),
 								)}
 							/>
 						</Card>

@@ -1,5 +1,3 @@
-import { t } from "i18next";
-
 import type { Area } from "../../app/area";
 import { LatestAnnouncement } from "../../layouts/announcements/announcement-row.component";
 import { AnnouncementScene } from "./announcement.component";
@@ -16,8 +14,6 @@ declare module "../../navigation/stack-params" {
 	}
 }
 
-const entry = { module: "announcements", icon: "bullhorn-outline" } as const;
-
 export const announcementsArea: Area = {
 	screens: {
 		NewAnnouncement: { component: NewAnnouncementScene, path: "announcements/new" },
@@ -25,14 +21,12 @@ export const announcementsArea: Area = {
 		EditAnnouncement: { component: EditAnnouncementScene, path: "announcements/:id/edit" },
 		AnnouncementNonReaders: { component: NonReadersScene, path: "announcements/:id/unread-by" },
 	},
-	tab: { ...entry, name: "Announcements", path: "announcements", component: FeedScene },
-	tiles: [
-		{
-			...entry,
-			label: () => t("announcements:tile"),
-			to: ["Tabs", { screen: "Announcements" }],
-			count: (home) => home.unreadAnnouncements,
-		},
-	],
+	tab: {
+		module: "announcements",
+		icon: "bullhorn-outline",
+		name: "Announcements",
+		path: "announcements",
+		component: FeedScene,
+	},
 	HomeSection: LatestAnnouncement,
 };

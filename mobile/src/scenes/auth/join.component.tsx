@@ -1,6 +1,7 @@
 import { routes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { Button, Pending, Screen, TextField, useRouteForm } from "../../components";
 import { WelcomeForm } from "../../layouts/auth/welcome-form.component";
@@ -53,8 +54,15 @@ export function JoinScene() {
 				autoComplete="name"
 				onSubmitEditing={form.submit}
 			/>
-			{signOut}
-			<Button look="ghost" danger label={t("me:deletion.open")} onPress={() => setDeleting(true)} />
+			<View>
+				{signOut}
+				<Button
+					look="ghost"
+					danger
+					label={t("me:deletion.open")}
+					onPress={() => setDeleting(true)}
+				/>
+			</View>
 			{deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
 		</WelcomeForm>
 	);

@@ -28,6 +28,7 @@ export const canteenArea: Area = {
 			label: () => t("canteen:title"),
 			to: ["Canteen"],
 			count: (home) => home.dishesReserved,
+			isCountMuted: true,
 		},
 		{
 			module: "canteen",

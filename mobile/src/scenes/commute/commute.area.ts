@@ -50,6 +50,7 @@ export const commuteArea: Area = {
 			label: () => t("commute:title"),
 			to: ["Tabs", { screen: "Commute" }],
 			count: (home) => home.bookedSeats,
+			isCountMuted: true,
 		},
 		{
 			module: "commute",
