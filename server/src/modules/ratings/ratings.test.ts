@@ -46,6 +46,17 @@ test("its author can change a rating for 7 days from when it was given", async (
 	]);
 });
 
+test("a changed rating replaces its previous stars in the average", async () => {
+	const vehicle = await admin.createVehicle({ body: { plate: "HW 999", seats: 4 } });
+	const ride = await completedRide(vehicle);
+	await rate(jakub, ride, 2);
+	const { body: params } = await rate(mei, ride, 2);
+	await mei.updateRating({ params, body: { stars: 5 } });
+	await mei.updateRating({ params, body: { comment: "Better than expected" } });
+	const { items } = await admin.listRatingAverages({ query: { by: "car", subjectId: vehicle.id } });
+	expect(items).toMatchObject([{ average: 3.5, count: 2, countByStars: [0, 1, 0, 0, 1] }]);
+});
+
 test("admins see averages and comments by vehicle and by driver", async () => {
 	const ride = await completedRide(van, lena);
 	await rate(mei, ride, 5, { comment: "Smooth" });

@@ -18,25 +18,29 @@ const subjectColumn = (by: RatingType) =>
 
 const countByStars = Array.from(
 	{ length: maxStars },
-	(_, index) => sql`count(*) filter (where stars = ${sql.lit(index + 1)})`,
+	(_, index) => sql`coalesce(sum(rating_count) filter (where stars = ${sql.lit(index + 1)}), 0)`,
 );
 
 function listAverages(context: MemberContext, query: QueryOf<Routes["listRatingAverages"]>) {
 	const { subjects } = ratableOf(context, query.by);
 	const sortable = sql<Named & { search: string }>`(
 		select id, name, fold(name) collate "C" as search from (${subjects}) named)`;
-	const rated = context.db
-		.selectFrom(sortable.as("subject"))
-		.innerJoin("ratings as rating", subjectColumn(query.by), "subject.id")
+	const totals = context.db
+		.selectFrom("ratingCounts")
 		.select([
-			"subject.id",
-			"subject.name",
-			sql<number>`round(avg(stars), 2)::float`.as("average"),
-			sql<number>`count(*)`.as("count"),
+			"subjectId",
+			sql<number>`round(sum(stars * rating_count)::numeric / sum(rating_count), 2)::float`.as(
+				"average",
+			),
+			sql<number>`sum(rating_count)`.as("count"),
 			sql<number[]>`array[${sql.join(countByStars)}]::int[]`.as("countByStars"),
 		])
-		.where((eb) => eb.and({ "subject.id": query.subjectId }))
-		.groupBy(["subject.id", "subject.name", "subject.search"]);
+		.groupBy("subjectId");
+	const rated = context.db
+		.selectFrom(sortable.as("subject"))
+		.innerJoin(totals.as("totals"), "totals.subjectId", "subject.id")
+		.select(["subject.id", "subject.name", "average", "count", "countByStars"])
+		.where((eb) => eb.and({ "subject.id": query.subjectId }));
 	return paginate(rated, query, ["subject.search", "subject.id"]);
 }
 

@@ -16,5 +16,7 @@ declare module "../../platform/database" {
 			comment: Generated<string>;
 			createdAt: Instant;
 		};
+		/** Maintained by triggers on `ratings`. */
+		ratingCounts: { subjectId: string; stars: number; ratingCount: number };
 	}
 }
