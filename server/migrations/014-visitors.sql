@@ -21,7 +21,7 @@ create table visits (
 );
 create index on visits (org_id, host_id);
 create index on visits (org_id, starts_at, request_id) where open;
-create index on visits (org_id) where on_site;
+create index on visits (org_id, host_id) where on_site;
 call isolate('visits');
 
 create table visit_links (
@@ -65,4 +65,5 @@ create table room_requests (
 		org_id with =, room_id with =, tstzrange(starts_at, ends_at) with &&
 	) where (open)
 );
+create index on room_requests (ends_at) where open;
 call isolate('room_requests');

@@ -39,7 +39,7 @@ const busRouteInput = z.object({
 		.max(7)
 		.overwrite(sortedOnce)
 		.optional(),
-	capacity: z.int().min(1).max(1000),
+	capacity: z.int("Enter the number of seats.").min(1).max(1000),
 	driverIds: z.array(id).max(50).overwrite(sortedOnce).optional(),
 	/** Lets a change remove runs that have riders, whose seats are then cancelled. */
 	cancelBookings: z.boolean().optional(),

@@ -49,7 +49,7 @@ export const busRunRoutes = {
 		summary: "The runs that can be boarded now, nearest to their departure first",
 		access: ["guard", "driver"],
 		module: "commute",
-		query: searchQuery.pick({ q: true }),
+		query: searchQuery.pick({ q: true }).extend({ routeId: id.optional() }),
 		response: pageOf(busRun),
 	}),
 	listDrivenRuns: route({

@@ -1,7 +1,12 @@
 import { tz } from "@date-fns/tz";
 import type { Org } from "@purser/contract";
-import { format } from "date-fns";
+import { format, parseISO } from "date-fns";
+
+const datePattern = "EEE d MMM";
+
+/** A yyyy-MM-dd `date` for a mail or a message: "Tue 12 Jan". */
+export const formatDate = (date: string): string => format(parseISO(date), datePattern);
 
 /** An instant for a mail or a message, on the organisation's clock: "Tue 12 Jan, 08:00". */
-export const spellMoment = ({ timeZone }: Org, moment: string | Date): string =>
-	format(moment, "EEE d MMM, HH:mm", { in: tz(timeZone) });
+export const spellMoment = ({ timeZone }: Org, instant: string | Date): string =>
+	format(instant, `${datePattern}, HH:mm`, { in: tz(timeZone) });

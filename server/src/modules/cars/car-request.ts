@@ -15,6 +15,11 @@ export const selectCarRequests = (db: OrgDb) =>
 export const isCoRider = (memberId: ValueOrSlot<string>) =>
 	sql<boolean>`r.id = any (array(select request_id from co_riders where member_id = ${memberId}))`;
 
+export const isRider = (memberId: ValueOrSlot<string>) =>
+	sql<boolean>`(r.requester_id = ${memberId} or ${isCoRider(memberId)})`;
+
+export const needsCar = sql<boolean>`r.waiting and r.kind = 'car' and r.status = 'approved'`;
+
 export type CarRequestRecord = Awaited<ReturnType<typeof readCarRequest>>;
 
 export async function readCarRequest(db: OrgDb, id: string) {

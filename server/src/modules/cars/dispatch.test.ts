@@ -2,6 +2,8 @@ import { serverForThisFile, statusCounts } from "@purser/test";
 import { orgWithFleet } from "@purser/test/support/fleet";
 import { afterEach, expect, test } from "vitest";
 
+import { spellMoment } from "../../platform/spell-moment";
+
 const server = await serverForThisFile();
 const org = await orgWithFleet(server);
 const { admin, mei, jakub, priya, kofi, lena, saloon, van, at, leg, approvedCar, assign } = org;
@@ -108,6 +110,27 @@ test("a carpool is offered only where everyone opted in and goes the same way", 
 		status: "dispatched",
 		vehicleId: saloon.id,
 		ride: { sharedWith: ["Mei Lin"], legs: [{ at: at(60) }] },
+	});
+});
+
+test("a requester who joins a carpool is mailed its earlier departure time", async () => {
+	await carpool(64);
+	await server.jobs.drain();
+	const subjects = server.mailbox.sentTo(jakub.address).map(({ subject }) => subject);
+	const { org: settings } = await jakub.getMe();
+	expect(subjects).toContain(`Your ride on ${spellMoment(settings, at(64))}`);
+});
+
+test("Home shows a carpool rider the time at which the ride leaves", async () => {
+	const rider = await org.hire({ name: "Carpool rider", departmentId: org.assembly.id });
+	const { ride } = (await assign(await approvedCar(mei, 16, { carpool: true }))).body;
+	const request = await approvedCar(rider, 16.25, { carpool: true });
+	await join(request, ride);
+	expect((await rider.getHome()).nextCar).toEqual({
+		requestId: request.id,
+		at: at(16),
+		plate: saloon.plate,
+		driverName: kofi.name,
 	});
 });
 

@@ -1,10 +1,10 @@
 import type { DispatchObstacle, StepBody } from "@purser/contract";
-import { isAfter } from "date-fns";
 import { sql } from "kysely";
 
 import { conflict, found, invalid, type OrgContext, type OrgDb } from "../../platform";
 import { followWithStep, type RequestRecord } from "../requests";
 import { type CarRequestRecord, readCarRequest } from "./car-request";
+import { refuseIfExpired } from "./lapses";
 import { tellOfAssignment, tellOfWithdrawal } from "./notices";
 import { carpoolsFor, crewOptions, needOf } from "./options";
 import { rideOf } from "./rides";
@@ -46,7 +46,7 @@ function refuseFor(field: string, name: string, obstacle: DispatchObstacle | nul
 async function giveCrew(context: OrgContext, request: CarRequestRecord, body: Assignment) {
 	const { db } = context;
 	const need = needOf(request, body.alone);
-	const { vehicles, drivers } = await crewOptions(context, need);
+	const { vehicles, drivers } = await crewOptions(context, need, body);
 	const vehicle = vehicles.find(({ id }) => id === body.vehicleId);
 	const driver = drivers.find(({ id }) => id === body.driverId);
 	if (!vehicle) throw invalid({ vehicleId: "Choose one of your vehicles." });
@@ -86,9 +86,7 @@ export async function assign(context: OrgContext, { id }: RequestRecord, body: A
 	const before = request.ride;
 	// Joining the ride that it is on changes nothing, and only adds to the request's timeline.
 	if (before && body.rideId === before.id) return { note: before.vehicle.plate };
-	if (!before && !isAfter(request.backBy, context.now)) {
-		throw conflict("too_late", "The time for this request has passed.");
-	}
+	if (!before) refuseIfExpired(context, request);
 
 	if (body.rideId) await joinCarpool(context, request, body.rideId);
 	else await giveCrew(context, request, body);

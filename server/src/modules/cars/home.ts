@@ -1,56 +1,67 @@
-import { actsAs, daysAfter, type Home } from "@purser/contract";
-import { addHours } from "date-fns";
+import { actsAs, type CarLeg, type Home, legsAsDriven, mergeLegs } from "@purser/contract";
 import { sql } from "kysely";
 
-import { instantAt, type MemberContext, todayIn } from "../../platform";
-import { describeCarRequest, isCoRider, selectCarRequests } from "./car-request";
+import { type MemberContext, type Slots, statement } from "../../platform";
+import { getNextMidnight } from "../../platform/next-midnight";
+import { isRider, needsCar, selectCarRequests } from "./car-request";
 import { isOpenRide } from "./rides";
 
-export const needsCar = sql<boolean>`r.waiting and r.kind = 'car' and r.status = 'approved'`;
+const rowCount = sql<number>`count(*)`.as("count");
 
-const count = sql<number>`count(*)`.as("count");
-
-async function nextCarOf(context: MemberContext): Promise<Home["nextCar"]> {
-	const { db, actor, now } = context;
-	const next = await selectCarRequests(db)
-		.select("r.id")
-		.where((eb) => eb.or([eb("r.requesterId", "=", actor.id), isCoRider(actor.id)]))
-		.where(sql<boolean>`r.status = 'dispatched'`)
-		.where(sql<boolean>`car.back_by > ${now} and r.starts_at < ${addHours(now, 24)}`)
-		.orderBy("r.startsAt")
-		.limit(1)
-		.executeTakeFirst();
-	const ride = next && (await describeCarRequest(context, next)).ride;
-	if (!next || !ride?.legs[0]) return undefined;
-	return {
-		requestId: next.id,
-		at: ride.legs[0].at,
-		plate: ride.vehicle.plate,
-		driverName: ride.driver.name,
-	};
-}
-
-function jobsOf(context: MemberContext) {
-	const midnight = instantAt(context.org, daysAfter(todayIn(context), 1));
-	return context.db
-		.selectFrom("rides as ride")
+const selectNextCar = statement((db, { memberId, now }: Slots<{ memberId: string; now: Date }>) =>
+	selectCarRequests(db)
+		.innerJoin("rides as ride", "ride.id", "car.rideId")
 		.select([
-			count,
-			sql<string | null>`min(starts_at)`.as("nextAt"),
-			sql<boolean>`bool_or(status = 'inProgress') is true`.as("underWay"),
+			"r.id as requestId",
+			"car.legs",
+			sql<string>`(select plate from vehicles where id = ride.vehicle_id)`.as("plate"),
+			sql<string>`(select name from members where id = ride.driver_id)`.as("driverName"),
+			sql<CarLeg[][]>`(select json_agg(legs) from car_requests where ride_id = ride.id)`.as(
+				"legsByRequest",
+			),
 		])
-		.where("driverId", "=", context.actor.id)
-		.where(sql<boolean>`${isOpenRide} and (starts_at < ${midnight} or status = 'inProgress')`)
-		.executeTakeFirstOrThrow();
+		.where(isRider(memberId))
+		.where(sql<boolean>`r.status = 'dispatched' and car.back_by > ${now}`)
+		.where(sql<boolean>`r.starts_at < ${now}::timestamptz + interval '24 hours'`)
+		.orderBy("r.startsAt")
+		.limit(sql.lit(1)),
+);
+
+const countDriverJobs = statement(
+	(db, { driverId, until }: Slots<{ driverId: string; until: Date }>) =>
+		db
+			.selectFrom("rides as ride")
+			.select([
+				rowCount,
+				sql<string | null>`min(starts_at)`.as("nextAt"),
+				sql<boolean>`bool_or(status = 'inProgress') is true`.as("underWay"),
+			])
+			.where("driverId", "=", driverId)
+			.where(sql<boolean>`${isOpenRide} and (starts_at < ${until} or status = 'inProgress')`),
+);
+
+const countRequestsToDispatch = statement((db) =>
+	db.selectFrom("requests as r").select(rowCount).where(needsCar),
+);
+
+async function readNextCar({ db, actor, now }: MemberContext): Promise<Home["nextCar"]> {
+	const [row] = await selectNextCar(db, { memberId: actor.id, now });
+	if (!row) return undefined;
+	const { legs, legsByRequest, ...car } = row;
+	const [firstLeg] = legsAsDriven(legs, mergeLegs(legsByRequest));
+	return firstLeg && { ...car, at: firstLeg.at };
 }
 
-export async function carsOnHome(context: MemberContext): Promise<Home> {
+export async function readCarsHome(context: MemberContext): Promise<Home> {
 	const { db, actor } = context;
-	const home: Home = { nextCar: await nextCarOf(context) };
-	if (actsAs(actor, "driver")) home.driverJobs = await jobsOf(context);
+	const home: Home = { nextCar: await readNextCar(context) };
+	if (actsAs(actor, "driver")) {
+		const until = getNextMidnight(context);
+		[home.driverJobs] = await countDriverJobs(db, { driverId: actor.id, until });
+	}
 	if (actsAs(actor, "dispatcher")) {
-		const waiting = db.selectFrom("requests as r").select(count).where(needsCar);
-		home.carsToDispatch = (await waiting.executeTakeFirstOrThrow()).count;
+		const [queue] = await countRequestsToDispatch(db, {});
+		home.carsToDispatch = queue?.count;
 	}
 	return home;
 }

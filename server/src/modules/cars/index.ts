@@ -5,12 +5,12 @@ import { sql } from "kysely";
 
 import { conflict, handle, paginate, type ServerModule, taken } from "../../platform";
 import { requestDetail, type RequestKind, selectRequests } from "../requests";
-import { describeCarRequest, isCoRider, readCarRequest } from "./car-request";
+import { describeCarRequest, isCoRider, needsCar, readCarRequest } from "./car-request";
 import { assign, withdraw } from "./dispatch";
 import { moveRide } from "./driving";
 import { lockFleetFor } from "./fleet-lock";
-import { carsOnHome, needsCar } from "./home";
-import { cancelLapsedRequests, freeRidesOf } from "./lapses";
+import { readCarsHome } from "./home";
+import { cancelLapsedRequests, freeRidesOf, refuseIfExpired } from "./lapses";
 import { carpoolsFor, crewOptions, needOf } from "./options";
 import { carRatables } from "./ratables";
 import { listRides } from "./rides";
@@ -21,6 +21,8 @@ const carKind: RequestKind<"car"> = {
 	name: "car",
 	describe: describeCarRequest,
 	effects: {
+		approve: async (context, { id }) =>
+			refuseIfExpired(context, await readCarRequest(context.db, id)),
 		assign,
 		reject: withdraw,
 		cancel: withdraw,
@@ -73,7 +75,7 @@ export const carsModule: ServerModule = {
 		vehicle_still_out: conflict("not_free", "The vehicle is still out on another job."),
 		driver_still_out: conflict("not_free", "End your other job first."),
 	},
-	home: carsOnHome,
+	home: readCarsHome,
 	sweeps: [cancelLapsedRequests],
 	onMemberLeft: freeRidesOf,
 };

@@ -1,10 +1,16 @@
+import { isAfter } from "date-fns";
 import { sql } from "kysely";
 
-import { inOrg, type OrgContext, type System } from "../../platform";
+import { conflict, inOrg, type OrgContext, type System } from "../../platform";
 import { followWithStep, lockRequest } from "../requests";
 import { selectCarRequests } from "./car-request";
 import { lockFleet } from "./fleet-lock";
 import { isOpenRide } from "./rides";
+
+/** `cancelLapsedRequests` cancels a request after its `backBy`, but may not have run yet. */
+export function refuseIfExpired({ now }: OrgContext, { backBy }: { backBy: string }): void {
+	if (!isAfter(backBy, now)) throw conflict("too_late", "The time for this request has passed.");
+}
 
 /** Cancels requests whose whole time went by without a car, so they leave the To do lists. */
 export async function cancelLapsedRequests(system: System) {

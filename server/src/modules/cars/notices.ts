@@ -1,8 +1,9 @@
+import { type CarLeg, legsAsDriven } from "@purser/contract";
 import { sql } from "kysely";
 
 import type { OrgContext } from "../../platform";
 import { spellMoment } from "../../platform/spell-moment";
-import { notify } from "../notifications";
+import { type Notification, notify } from "../notifications";
 import type { CarRequestRecord } from "./car-request";
 import type { RideRecord } from "./rides";
 
@@ -11,30 +12,33 @@ const itineraryOf = ({ org }: OrgContext, { legs }: Pick<RideRecord, "legs">) =>
 		.map(({ from, to, at }) => `${spellMoment(org, at)}: ${from.label} to ${to.label}`)
 		.join("\n");
 
-/** Tells drivers and riders, but not the requesters whom the workflow tells of their own step. */
+/**
+ * Notifies the drivers and co-riders. Requesters get the workflow's own mail, which has no times, so
+ * they are notified here only when a carpool gains a request and its times can change.
+ */
 export async function tellOfAssignment(
 	context: OrgContext,
 	requestId: string,
 	ride: RideRecord,
 	before: RideRecord | undefined,
 ) {
-	const when = spellMoment(context.org, ride.startsAt);
-	const text = `${ride.vehicle.plate}, driven by ${ride.driver.name}\n\n${itineraryOf(context, ride)}`;
 	const wasJoined = ride.id !== before?.id;
-	await notify(context, {
+	const includesRequesters = wasJoined && ride.requests.length > 1;
+	const buildMessage = (subjectPrefix: string, legs: CarLeg[]) => ({
+		subject: `${subjectPrefix} ${spellMoment(context.org, legs[0]?.at ?? ride.startsAt)}`,
+		text: `${ride.vehicle.plate}, driven by ${ride.driver.name}\n\n${itineraryOf(context, { legs })}`,
+	});
+	const riderNotifications = ride.requests.map(({ id, legs }): Notification => ({
 		topic: "yourRequests",
 		to: sql`(
-			select member_id from co_riders join car_requests using (request_id) where ride_id = ${ride.id}
-			union select requester_id from car_requests join requests on id = request_id
-			where ride_id = ${ride.id} and id <> ${requestId} and ${wasJoined})`,
-		subject: `Your ride on ${when}`,
-		text,
-	});
-	await notify(context, {
+			select member_id from co_riders where request_id = ${id}
+			union select requester_id from requests where id = ${id} and ${includesRequesters})`,
+		...buildMessage("Your ride on", legsAsDriven(legs, ride.legs)),
+	}));
+	await notify(context, ...riderNotifications, {
 		topic: "needsYou",
 		to: [ride.driver.id],
-		subject: `Your job on ${when}`,
-		text,
+		...buildMessage("Your job on", ride.legs),
 	});
 
 	if (!before || before.driver.id === ride.driver.id) return;

@@ -45,14 +45,24 @@ function ridesInTheWay({ db, now }: OrgContext, need: Need) {
 const freeFirst = <Option extends { obstacle: DispatchObstacle | null }>(options: Option[]) =>
 	options.toSorted((a, b) => Number(!!a.obstacle) - Number(!!b.obstacle));
 
+/** `filter` narrows the result to one vehicle and one driver, for checking an assignment. */
 export async function crewOptions(
 	context: OrgContext,
 	need: Need,
+	filter: { vehicleId?: string; driverId?: string } = {},
 ): Promise<Pick<DispatchOptions, "vehicles" | "drivers">> {
 	const { db } = context;
 	const rides = await ridesInTheWay(context, need);
-	const vehicles = await selectVehicles(db).orderBy("seats").orderBy("search").execute();
-	const drivers = await holdersOf(db, "driver").select("name").orderBy("search").execute();
+	const vehicles = await selectVehicles(db)
+		.where((eb) => eb.and({ "vehicle.id": filter.vehicleId }))
+		.orderBy("seats")
+		.orderBy("search")
+		.execute();
+	const drivers = await holdersOf(db, "driver")
+		.select("name")
+		.where((eb) => eb.and({ "holder.id": filter.driverId }))
+		.orderBy("search")
+		.execute();
 
 	function obstacleOf({ id, status, seats }: (typeof vehicles)[number]): DispatchObstacle | null {
 		if (status === "maintenance") return { reason: "maintenance" };

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import type { Ratable } from "../ratings";
-import { isCoRider, selectCarRequests } from "./car-request";
+import { isRider, selectCarRequests } from "./car-request";
 
 const find: Ratable["find"] = ({ db, actor }, requestId) =>
 	selectCarRequests(db)
@@ -9,7 +9,7 @@ const find: Ratable["find"] = ({ db, actor }, requestId) =>
 		.select(["ride.vehicleId as subjectId", "ride.driverId"])
 		.select(sql<boolean>`r.status = 'completed'`.as("completed"))
 		.where("r.id", "=", requestId)
-		.where((eb) => eb.or([eb("r.requesterId", "=", actor.id), isCoRider(actor.id)]))
+		.where(isRider(actor.id))
 		// Nobody rates their own driving.
 		.where("ride.driverId", "is distinct from", actor.id)
 		.executeTakeFirst();

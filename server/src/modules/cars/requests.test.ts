@@ -113,6 +113,29 @@ test("a leaver's requests are cancelled, and a leaving driver's go back to dispa
 	expect((await assign(driven)).status).toBe(200);
 });
 
+test("a request can't be approved after its backBy, even before the sweep", async () => {
+	const params = await askForCar(mei, 110);
+	server.clock.travelTo(params.backBy);
+	expect((await org.daniel.attempt.approveRequest({ params })).body.code).toBe("too_late");
+});
+
+test("Home counts a dispatcher's queue", async () => {
+	const countBefore = (await priya.getHome()).carsToDispatch;
+	await approvedCar(mei, 114);
+	expect((await priya.getHome()).carsToDispatch).toBe(countBefore + 1);
+});
+
+test("Home counts a driver's jobs up to the end of today", async () => {
+	const driver = await org.hire({ name: "Counted driver", roles: ["driver"] });
+	for (const hour of [200, 230]) await assign(await approvedCar(mei, hour), van, driver);
+	server.clock.travelTo(at(200));
+	expect((await driver.getHome()).driverJobs).toEqual({
+		count: 1,
+		nextAt: at(200),
+		underWay: false,
+	});
+});
+
 test("a request whose time passes without a car is cancelled", async () => {
 	const [forgotten, served] = [await approvedCar(mei, 120), await approvedCar(mei, 120)];
 	await assign(served);

@@ -70,6 +70,12 @@ describe.each(["payload", "shortCode"])("a pass's %s", (form) => {
 	});
 });
 
+test("the boarding list can be filtered by route", async () => {
+	await addRoute({ name: "Other line" });
+	const { items } = await omar.listBoardingRuns({ query: { routeId: run.routeId } });
+	expect(items).toMatchObject([run, { ...run, departure: "07:45" }]);
+});
+
 test("a short code may be typed in lower case and with its space", async () => {
 	const typed = (await currentPass()).shortCode.toLowerCase().replace(/.{4}/, " $& ");
 	expect((await scan(typed, run)).valid).toBe(true);

@@ -31,7 +31,7 @@ export const selectBookings = (db: OrgDb) =>
 				select stars from ratings where author_id = b.member_id and target_id = b.id)`.as("stars"),
 		);
 
-type BookingRow = InferResult<ReturnType<typeof selectBookings>>[number];
+export type BookingRow = InferResult<ReturnType<typeof selectBookings>>[number];
 export type Booking = ReturnType<typeof toBooking>;
 
 /** Adds what follows from the time of day. */

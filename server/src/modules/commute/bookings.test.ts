@@ -95,6 +95,26 @@ describe("booking", () => {
 	});
 });
 
+describe("Home", () => {
+	test("counts booked seats and excludes cancelled ones", async () => {
+		const rider = await hire({ name: "Counted rider" });
+		const { run } = await addRoute();
+		await rider.cancelSeatBooking({ params: await rider.bookSeat({ body: run }) });
+		await rider.bookSeat({ body: { ...run, date: "2030-01-08" } });
+		await rider.bookSeat({ body: { ...run, date: "2030-02-08" } });
+		expect((await rider.getHome()).bookedSeats).toBe(2);
+	});
+
+	test("shows the next ride from three hours before its departure", async () => {
+		const rider = await hire({ name: "Reminded rider" });
+		const booking = await rider.bookSeat({ body: (await addRoute({ departures: ["09:00"] })).run });
+		at("05:59");
+		expect((await rider.getHome()).nextBusRide).toBeNull();
+		at("06:01");
+		expect((await rider.getHome()).nextBusRide.id).toBe(booking.id);
+	});
+});
+
 describe("changes by an admin", () => {
 	test("a cancelled run tells its riders, takes no bookings, and can be restored", async () => {
 		const { run } = await addRoute({ departures: ["07:30", "08:00"] });
@@ -186,6 +206,13 @@ describe("changes by an admin", () => {
 		expect((await lastMailTo(mei)).subject).toBe("Old line no longer runs");
 		expect((await mei.listBusRoutes({ query: { q: "Old" } })).items).toEqual([]);
 		expect((await refusalOf(sara, run)).code).toBe("not_found");
+	});
+
+	test("a member who loses the driver role is no longer listed as the route's driver", async () => {
+		const formerDriver = await hire({ name: "Former driver", roles: ["driver"] });
+		const { route } = await addRoute({ driverIds: [kofi.id, formerDriver.id] });
+		await admin.updateMember({ params: formerDriver, body: { roles: [] } });
+		expect((await admin.getBusRoute({ params: route })).drivers).toMatchObject([{ id: kofi.id }]);
 	});
 
 	test("only members with the driver role can be a route's drivers", async () => {

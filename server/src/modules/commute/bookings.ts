@@ -1,5 +1,4 @@
 import {
-	type Home,
 	isRunClosed,
 	isYetToLeave,
 	type QueryOf,
@@ -7,7 +6,6 @@ import {
 	routes,
 	type RunKey,
 } from "@purser/contract";
-import { differenceInHours } from "date-fns";
 
 import { conflict, handle, type MemberContext, type OrgContext, paginate } from "../../platform";
 import {
@@ -21,9 +19,6 @@ import { isBefore } from "./deadlines";
 import { issuePass, newCodePrefix } from "./pass";
 import { lockRoute } from "./route-records";
 import { readRun } from "./timetable";
-
-/** Home mentions a ride from this long before it, and asks for a rating for this long after. */
-const hoursOnHome = { before: 3, after: 24 };
 
 export const alreadyBooked = () =>
 	conflict("already_booked", "You already have a seat on this bus.");
@@ -66,20 +61,6 @@ async function listBookings(context: MemberContext, query: QueryOf<Routes["listS
 		.where((eb) => eb.or([holdsSeat, eb("b.cancelReason", "is not", null)]));
 	const page = await paginate(select, query, ["b.departsLocally", "b.id"], coming ? "asc" : "desc");
 	return { ...page, items: page.items.map((row) => toBooking(context, row)) };
-}
-
-export async function commuteOnHome(context: MemberContext): Promise<Home> {
-	const coming = await listBookings(context, { view: "coming", limit: 100 });
-	const booked = coming.items.filter(({ status }) => status === "booked");
-	const [next] = booked;
-	const [last] = (await listBookings(context, { view: "past", limit: 1 })).items;
-	const isSoon = next && differenceInHours(next.departsAt, context.now) < hoursOnHome.before;
-	const isRecent = last && differenceInHours(context.now, last.departsAt) < hoursOnHome.after;
-	return {
-		bookedSeats: booked.length,
-		nextBusRide: isSoon ? next : null,
-		busRideToRate: isRecent && last.completed && last.stars === null ? last : null,
-	};
 }
 
 /** Also on a bus that has left, or a leaver's card would still board it at a later stop. */

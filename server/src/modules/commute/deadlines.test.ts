@@ -6,7 +6,6 @@ import { afterAll, expect, test, vi } from "vitest";
 // The server's own clocks change on other days than the organisations' do.
 vi.stubEnv("TZ", "America/Los_Angeles");
 afterAll(() => vi.unstubAllEnvs());
-afterAll(() => vi.unstubAllEnvs());
 const server = await serverForThisFile();
 
 test("the server runs in a time zone of its own", () => {

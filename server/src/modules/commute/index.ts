@@ -6,8 +6,9 @@ import type { ServerModule } from "../../platform";
 import type { Ratable } from "../ratings";
 import { readBoardingScan } from "./boarding";
 import { readOwnBooking } from "./booking-records";
-import { alreadyBooked, bookingHandlers, commuteOnHome, freeSeatsOf } from "./bookings";
-import { liveHandlers } from "./live";
+import { alreadyBooked, bookingHandlers, freeSeatsOf } from "./bookings";
+import { readCommuteHome } from "./home";
+import { deleteStalePositions, liveHandlers } from "./live";
 import { routeHandlers } from "./route-admin";
 import { notThisRoutesDriver } from "./route-records";
 import { runHandlers } from "./run-actions";
@@ -33,7 +34,8 @@ export const commuteModule: ServerModule = {
 		...liveHandlers,
 	],
 	constraints: { one_seat_each: alreadyBooked(), position_by_route_driver: notThisRoutesDriver() },
-	home: commuteOnHome,
+	home: readCommuteHome,
+	sweeps: [deleteStalePositions],
 	readScan: readBoardingScan,
 	ratables: [busRide],
 	async onMemberLeft(context, memberId) {

@@ -55,6 +55,18 @@ test("only the latest position is stored, and it is live for two minutes", async
 	expect(await stored()).toEqual([]);
 });
 
+test("the sweep deletes a position that has not been updated for 20 minutes", async () => {
+	const { run } = await addRoute();
+	await kofi.publishBusPosition({ params: run, body: mill });
+	async function sweepAt(time) {
+		at(time);
+		await server.jobs.sweep();
+		return server.sql("select from bus_positions where route_id = $1", [run.routeId]);
+	}
+	expect(await sweepAt("07:49")).toHaveLength(1);
+	expect(await sweepAt("07:51")).toHaveLength(0);
+});
+
 test.each([
 	["a loop", [station, mill, gate, station]],
 	["a road driven out and back", [station, mill, gate, mill, station]],

@@ -15,7 +15,14 @@ import {
 } from "date-fns";
 import { sql } from "kysely";
 
-import { conflict, handle, instantAt, type MemberContext, type OrgDb } from "../../platform";
+import {
+	conflict,
+	handle,
+	instantAt,
+	type MemberContext,
+	type OrgDb,
+	type System,
+} from "../../platform";
 import { advance, atStart, minutesToStops } from "./progress";
 import { readRoute, requireRouteDriver } from "./route-records";
 import { readRun } from "./timetable";
@@ -80,6 +87,12 @@ async function publish(
 		.onConflict((existing) => existing.constraint("bus_positions_pkey").doUpdateSet(bus))
 		.execute();
 	return toLiveBus(context, route, bus);
+}
+
+/** A phone that goes offline in bus mode never withdraws its driver's last position. */
+export async function deleteStalePositions({ ownerDb, clock }: System): Promise<void> {
+	const cutoff = subMinutes(clock(), progressKeptMinutes).toISOString();
+	await ownerDb.deleteFrom("busPositions").where("at", "<", cutoff).execute();
 }
 
 export const liveHandlers = [

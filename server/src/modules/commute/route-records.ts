@@ -19,7 +19,7 @@ const selectRoutes = (db: OrgDb) =>
 			sql<Named[]>`to_json(array(
 				select json_build_object('id', m.id, 'name', m.name)
 				from bus_drivers d join members m on m.id = d.driver_id
-				where d.route_id = r.id order by m.search))`.as("drivers"),
+				where d.route_id = r.id and 'driver' = any (m.roles) order by m.search))`.as("drivers"),
 		);
 
 export const selectActiveRoutes = (db: OrgDb) => selectRoutes(db).where("r.archived", "=", false);

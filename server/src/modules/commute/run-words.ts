@@ -1,6 +1,7 @@
 import type { BusRun } from "@purser/contract";
-import { format, parseISO } from "date-fns";
+
+import { formatDate } from "../../platform/spell-moment";
 
 /** As in "Riverside line, Thu 7 Jan, 07:30". */
 export const describeRun = (run: Pick<BusRun, "routeName" | "date" | "departure">): string =>
-	`${run.routeName}, ${format(parseISO(run.date), "EEE d MMM")}, ${run.departure}`;
+	`${run.routeName}, ${formatDate(run.date)}, ${run.departure}`;

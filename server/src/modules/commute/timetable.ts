@@ -33,8 +33,10 @@ export async function runsOf(
 	dates: readonly string[],
 ): Promise<BusRun[]> {
 	const { db, actor } = context;
-	const isWanted = sql<boolean>`
-		route_id = any (${busRoutes.map(({ id }) => id)}) and date = any (${dates})`;
+	const departures = busRoutes.flatMap((route) => route.departures).sort();
+	const isSelectedRun = sql<boolean>`
+		route_id = any (${busRoutes.map(({ id }) => id)}) and date = any (${dates})
+		and departure between ${departures.at(0) ?? null} and ${departures.at(-1) ?? null}`;
 	const seats = byRun(
 		await db
 			.selectFrom("seatBookings as b")
@@ -44,18 +46,26 @@ export async function runsOf(
 				sql<number>`count(boarded_at)`.as("aboard"),
 				sql<string | null>`min(id::text) filter (where member_id = ${actor.id})`.as("ownBookingId"),
 			])
-			.where(isWanted)
+			.where(isSelectedRun)
 			.where(holdsSeat)
 			.groupBy(["routeId", "date", "departure"])
 			.execute(),
 	);
-	const closed = byRun(await db.selectFrom("closedBusRuns").selectAll().where(isWanted).execute());
+	const closed = byRun(
+		await db.selectFrom("closedBusRuns").selectAll().where(isSelectedRun).execute(),
+	);
+
+	// Time zone conversion is the slowest step per run, and routes often share departure times.
+	const timingCache: Record<string, ReturnType<typeof timingOf>> = {};
 
 	function toRun(route: BusRoute, key: RunKey): BusRun {
 		const id = runIdOf(key);
 		const { booked = 0, aboard = 0, ownBookingId = null } = seats.get(id) ?? {};
 		const { cancelReason = null, driverId } = closed.get(id) ?? {};
-		const { departsAt, runState } = timingOf(context, key);
+		const { departsAt, runState } = (timingCache[`${key.date} ${key.departure}`] ??= timingOf(
+			context,
+			key,
+		));
 		return {
 			...key,
 			id,
@@ -113,7 +123,9 @@ export const timetableHandlers = [
 		return { ...page, items };
 	}),
 	handle(routes.listBoardingRuns, async (call) => {
-		const matching = selectActiveRoutes(call.db).where(matchesSearch("r.search", call.query.q));
+		const matching = selectActiveRoutes(call.db)
+			.where(matchesSearch("r.search", call.query.q))
+			.where((eb) => eb.and({ "r.id": call.query.routeId }));
 		const runs = await runsOf(
 			call,
 			await matching.orderBy("r.sortName").execute(),

@@ -32,7 +32,10 @@ export async function readPass(
 		kind: "visitor",
 		valid: passValid,
 		name: visit.visitorName,
-		detail: [visitorCompany, `Guest of ${hostName}`].filter(Boolean).join(" · "),
+		// The pass code is static, so a copy of it is also valid while its holder is on site.
+		detail: [onSite && "Already checked in", visitorCompany, `Guest of ${hostName}`]
+			.filter(Boolean)
+			.join(" · "),
 		recordId: passValid || onSite ? visit.id : undefined,
 		...(!passValid && whyInvalid(context, visit)),
 	};

@@ -12,13 +12,14 @@ import {
 } from "../../platform";
 import type { RequestKind } from "../requests";
 import { checkIn, checkOut, readPass } from "./gate";
+import { readVisitorsHome } from "./home";
 import { invite, registerWalkIn } from "./invite";
 import { freePassesOf, settlePassedWindows } from "./lapses";
 import { notLinkable, selectLinkable } from "./links";
 import { closeVisit, dropVisit, issuePass } from "./pass";
 import { requestRoom, roomKind } from "./room-requests";
 import { roomHandlers } from "./rooms";
-import { describeVisit, isHost, listGateVisits, listMyVisits, visitorsOnHome } from "./visits";
+import { describeVisit, isHost, listGateVisits, listMyVisits } from "./visits";
 
 const visitKind: RequestKind<"visit"> = {
 	name: "visit",
@@ -61,7 +62,7 @@ export const visitorsModule: ServerModule = {
 		linked_to_one_visit: notLinkable(),
 		pass_code_taken: conflict("busy", "The pass couldn't be made. Approve again."),
 	},
-	home: visitorsOnHome,
+	home: readVisitorsHome,
 	sweeps: [settlePassedWindows],
 	onMemberLeft: freePassesOf,
 };

@@ -75,6 +75,20 @@ test("a pass works only inside its window, also for re-entry, and the host hears
 	expect(await statusOf(visit)).toBe("completed");
 });
 
+test("a scan says when the pass's holder is already checked in", async () => {
+	const visit = await approvedVisit(0, 4);
+	expect((await scan(visit)).detail).toBe("Nordmetall · Guest of Mei Lin");
+	await checkIn(visit);
+	expect((await scan(visit)).detail).toBe("Already checked in · Nordmetall · Guest of Mei Lin");
+});
+
+test("a check-in moves a visitor from expected to on site in a guard's Home counts", async () => {
+	const visit = await approvedVisit(0, 4);
+	const { expected, onSite } = (await omar.getHome()).gateVisits;
+	await checkIn(visit);
+	expect((await omar.getHome()).gateVisits).toEqual({ expected: expected - 1, onSite: onSite + 1 });
+});
+
 test("someone who overstays can be checked out, which completes the visit", async () => {
 	const [visit, undecided] = [await approvedVisit(0, 2), await invite(0, 2)];
 	await checkIn(visit);

@@ -1,27 +1,19 @@
-import {
-	actsAs,
-	daysAfter,
-	type Home,
-	type Party,
-	type QueryOf,
-	type Routes,
-} from "@purser/contract";
+import { type Party, type QueryOf, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
 import {
-	instantAt,
 	matchesSearch,
 	type MemberContext,
 	type OrgContext,
+	type OrgDb,
 	paginate,
-	todayIn,
+	type ValueOrSlot,
 } from "../../platform";
+import { getNextMidnight } from "../../platform/next-midnight";
 import type { CallerScope } from "../requests";
 import { linkedRequestsOf } from "./links";
 
-const guestsOnHome = 3;
-
-export const selectVisits = ({ db, now }: OrgContext) =>
+export const selectVisits = ({ db, now }: { db: OrgDb; now: ValueOrSlot<Date> }) =>
 	db
 		.selectFrom("visits as v")
 		.innerJoin("requests as r", "r.id", "v.requestId")
@@ -69,38 +61,15 @@ export function listMyVisits(context: MemberContext, query: QueryOf<Routes["list
 	return paginate(own, query, ["v.startsAt", "v.requestId"], upcoming ? "asc" : "desc");
 }
 
-function gateViews(context: OrgContext) {
-	const midnight = instantAt(context.org, daysAfter(todayIn(context), 1));
-	return {
-		expected: sql<boolean>`v.open and not v.on_site and v.starts_at < ${midnight} and v.ends_at > ${context.now}`,
-		onSite: sql<boolean>`v.on_site`,
-	};
-}
+export const isOnSite = sql<boolean>`v.on_site`;
+
+export const isExpectedBetween = (from: ValueOrSlot<Date>, until: ValueOrSlot<Date>) =>
+	sql<boolean>`v.open and not v.on_site and v.starts_at < ${until} and v.ends_at > ${from}`;
 
 export function listGateVisits(context: OrgContext, query: QueryOf<Routes["listGateVisits"]>) {
 	const { view, q } = query;
 	const matching = selectVisits(context)
-		.where(gateViews(context)[view])
+		.where(view === "onSite" ? isOnSite : isExpectedBetween(context.now, getNextMidnight(context)))
 		.where((eb) => eb.or([matchesSearch("r.search", q), matchesSearch("host.search", q)]));
 	return paginate(matching, query, ["v.startsAt", "v.requestId"]);
-}
-
-export async function visitorsOnHome(context: MemberContext): Promise<Home> {
-	const { db, actor } = context;
-	const { expected, onSite } = gateViews(context);
-	const guestsOnSite = await selectVisits(context)
-		.where(onSite)
-		.where("v.hostId", "=", actor.id)
-		.orderBy("v.checkInAt", "desc")
-		.limit(guestsOnHome)
-		.execute();
-	if (!actsAs(actor, "guard")) return { guestsOnSite };
-
-	const gateVisits = await db
-		.selectNoFrom([
-			sql<number>`(select count(*) from visits v where ${expected})`.as("expected"),
-			sql<number>`(select count(*) from visits v where ${onSite})`.as("onSite"),
-		])
-		.executeTakeFirstOrThrow();
-	return { guestsOnSite, gateVisits };
 }
