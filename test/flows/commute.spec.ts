@@ -58,7 +58,7 @@ test("a rider books, follows the bus, boards and rates the ride", async ({ serve
 	const atStop = await openApp(mei, "/commute?view=live");
 	await expect(text(atStop, "Next stop").locator("../..")).toContainText(/Mill Road.*5 min/);
 	await button(driver, "Scan passes").click();
-	await expect(text(driver, "Under way · 0 of 1 aboard")).toBeVisible();
+	await expect(text(driver, "Departed · 0 of 1 aboard")).toBeVisible();
 	await tab(atStop, "My pass").click();
 	await field(driver, "Code or card").fill(
 		await text(atStop, /^[A-Z\d]{4} [A-Z\d]{4}$/).textContent(),

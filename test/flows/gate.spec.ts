@@ -78,3 +78,21 @@ test("without the camera, typed codes and a card reader follow each other with n
 	await expect(text(gate, "Boarding · 2 of 2 aboard")).toBeVisible();
 	await expect(text(gate, "Jakub Nowak")).toBeVisible();
 });
+
+test("a scan boards the chosen run before the list of runs has loaded", async ({
+	server,
+	openApp,
+}) => {
+	const { mei, omar, addRoute, at } = await busCompanyAtDawn(server);
+	const { run } = await addRoute();
+	const booking = await mei.bookSeat({ body: run });
+	at("07:20");
+	const gate = await openApp(omar, "about:blank", { permissions: [] });
+	// The handler never responds, so the list stays pending.
+	await gate.route("**/bus-runs/boarding*", () => {});
+	await gate.goto(`/gate?${new URLSearchParams(run)}`);
+
+	await field(gate, "Code or card").click();
+	await gate.keyboard.type(`${(await mei.getBoardingPass({ params: booking })).shortCode}\n`);
+	await expect(text(gate, "Valid")).toBeVisible();
+});

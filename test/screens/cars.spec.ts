@@ -4,6 +4,7 @@ import { capture, test } from "./camera";
 
 test("a rider's screens", async ({ people, openApp }) => {
 	const page = await openApp(people.mei, "/cars");
+	await expect(text(page, "Car assigned")).toBeVisible();
 	await capture(page, "cars-requests");
 	await text(page, "Car assigned").click();
 	await capture(page, "cars-request-assigned");
@@ -39,6 +40,8 @@ test("a dispatcher's screens", async ({ people, openApp }) => {
 	const page = await openApp(people.priya, "/dispatch");
 	await tab(page, "Rides").click();
 	await capture(page, "cars-dispatch-rides");
+	await tab(page, "Finished").click();
+	await capture(page, "cars-dispatch-finished");
 	await tab(page, "Needs a car").click();
 	await capture(page, "cars-dispatch");
 	await text(page, "Price talks, 2 legs").click();
@@ -50,23 +53,36 @@ test("a dispatcher's screens", async ({ people, openApp }) => {
 	await capture(page, "cars-assign");
 	await button(page, /^Vehicle/).click();
 	await capture(page, "cars-assign-vehicles");
+	await sheet(page).getByRole("checkbox").first().click();
+	await button(page, "Join this ride").click();
+	await expect(text(page, "In the same carpool")).toBeVisible();
+	await capture(page, "cars-request-carpool");
+	await button(page, "Reassign").click();
+	await expect(text(page, "Leave the carpool")).toBeVisible();
+	await capture(page, "cars-reassign");
 });
 
 test("a driver's screens", async ({ people, openApp }) => {
 	const page = await openApp(people.kofi, "/driver-jobs");
+	await expect(button(page, "Start ride").first()).toBeVisible();
 	await capture(page, "cars-jobs");
 	await button(page, "Start ride").first().click();
 	await capture(page, "cars-job-start");
 	await button(sheet(page), "Start ride").click();
 	await expect(text(page, "Under way")).toBeVisible();
 	await capture(page, "cars-job-under-way");
+	await button(page, "End ride").click();
+	await capture(page, "cars-job-end");
 });
 
 test("an admin's screens", async ({ people, openApp }) => {
 	const page = await openApp(people.alex, "/admin/vehicles");
+	await expect(text(page, "HH-HW 227")).toBeVisible();
 	await capture(page, "cars-vehicles");
 	await text(page, "HH-HW 227").click();
 	await capture(page, "cars-vehicle-form");
+	await button(page, "Archive vehicle").click();
+	await capture(page, "cars-vehicle-archive");
 	await page.goto("/admin/ratings");
 	await tab(page, "Vehicles").click();
 	await capture(page, "ratings-averages");

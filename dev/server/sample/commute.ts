@@ -79,7 +79,8 @@ async function bookAndBoard({ people: { kofi } }: Sample, run: BusRun, rider: Pe
 
 async function addPastRides(sample: Sample, route: BusRoute) {
 	const { server, random, people } = sample;
-	const runs = await runsOf(sample, route, [-8, -7, -6, -5, -4, -3, -2]);
+	const pastRuns = await runsOf(sample, route, [-8, -7, -6, -5, -4, -3, -2]);
+	const runs = pastRuns.filter(({ departure }) => departure === route.departures.at(-1));
 	for (const run of runs) {
 		server.clock.travelTo(addMinutes(run.departsAt, -4));
 		const riders = [people.mei, random.helpers.arrayElement([people.sara, people.jakub])];

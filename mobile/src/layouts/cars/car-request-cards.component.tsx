@@ -5,7 +5,7 @@ import { Avatar, Card, Row, RowCard } from "../../components";
 import { joinParts } from "../../locales/format";
 import { formatEnd, formatWhen } from "../../locales/format-schedule";
 import { Itinerary } from "./itinerary.component";
-import { describeVehicle } from "./vehicle-text";
+import { VehicleRow } from "./vehicle-row.component";
 
 type CarRequest = RequestOf<"car">;
 
@@ -37,13 +37,7 @@ export function PeopleCard({ request: { ride, coRiders, carpool } }: { request: 
 	const sharedWith = ride?.sharedWith.join(", ");
 	return (
 		<RowCard>
-			{ride && (
-				<Row
-					icon="car-outline"
-					title={ride.vehicle.plate}
-					subtitle={describeVehicle(ride.vehicle)}
-				/>
-			)}
+			{ride && <VehicleRow vehicle={ride.vehicle} />}
 			{ride && (
 				<Row
 					leading={<Avatar name={ride.driver.name} />}

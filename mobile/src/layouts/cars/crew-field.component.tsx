@@ -6,10 +6,12 @@ import type { IconName } from "../../app/app-icons-pack";
 import {
 	Chip,
 	type FieldProps,
+	Inline,
 	PagedList,
 	Picker,
 	Row,
 	Sheet,
+	Text,
 	useField,
 	useSearch,
 } from "../../components";
@@ -50,11 +52,19 @@ function CrewSheet({ label, icon, options, query, empty, ...sheet }: CrewSheetPr
 	function renderOption({ id, name, about, obstacle }: Choices["options"][number]) {
 		const row = { icon, title: name, subtitle: about };
 		if (!obstacle) return <Row {...row} checked={id === sheet.chosenId} onPress={() => pick(id)} />;
-		if (obstacle.reason === "busy") {
-			row.subtitle = joinParts(obstacle.number, formatSpan(obstacle.from, obstacle.to));
-		}
-		const why = <Chip tone="waiting" label={t(`cars:assign.obstacle.${obstacle.reason}`)} />;
-		return <Row {...row} trailing={why} />;
+		const detail =
+			obstacle.reason === "busy"
+				? joinParts(obstacle.number, formatSpan(obstacle.from, obstacle.to))
+				: about;
+		const subtitle = (
+			<>
+				{!!detail && <Text variant="caption">{detail}</Text>}
+				<Inline>
+					<Chip tone="waiting" label={t(`cars:assign.obstacle.${obstacle.reason}`)} />
+				</Inline>
+			</>
+		);
+		return <Row {...row} subtitle={subtitle} />;
 	}
 
 	return (
@@ -79,7 +89,7 @@ export function CrewField<Values extends FieldValues>(props: FieldProps<Values> 
 		<Picker
 			label={label}
 			icon={icon}
-			shown={chosen && joinParts(chosen.name, chosen.about)}
+			shown={chosen?.name}
 			error={chosen?.obstacle ? t(`cars:assign.obstacle.${chosen.obstacle.reason}`) : error}
 			hint={t("cars:assign.free", { free, all: options.length })}
 		>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { type Stop, Trail } from "../../components";
 import { formatTime } from "../../locales/format";
 import { formatWhen } from "../../locales/format-schedule";
+import { getStopMark } from "../commute/stop-mark";
 
 /** The legs as one line of stops. A time names its day only when that isn't the first day. */
 export function Itinerary({ legs }: { legs: readonly CarLeg[] }) {
@@ -16,10 +17,6 @@ export function Itinerary({ legs }: { legs: readonly CarLeg[] }) {
 			const goesOnFromThere = legs[index + 1]?.from.label === to.label;
 			return goesOnFromThere ? [departure] : [departure, { title: to.label }];
 		})
-		.map((stop, index, all): Stop => ({
-			...stop,
-			icon: "map-marker",
-			color: index === 0 ? "done" : index === all.length - 1 ? "refused" : "primary",
-		}));
+		.map((stop, index, all): Stop => ({ ...stop, ...getStopMark(index, all.length) }));
 	return <Trail label={t("route")} stops={stops} />;
 }

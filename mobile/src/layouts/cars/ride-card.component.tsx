@@ -3,12 +3,30 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar, Chip, Divider, Notice, Row, Text } from "../../components";
+import { Avatar, Chip, Divider, Inline, Notice, Row, Text, useNow } from "../../components";
 import { joinParts } from "../../locales/format";
 import { formatEnd, formatWhen } from "../../locales/format-schedule";
 import { useOpen } from "../../navigation/stack-params";
 import { useMembership } from "../../store/session";
 import { Itinerary } from "./itinerary.component";
+import { NumberPlate } from "./number-plate.component";
+
+function RideChip({ ride: { status, startsAt, endsAt, requests } }: { ride: Ride }) {
+	const { t } = useTranslation("cars");
+	const now = useNow(60_000);
+	if (status === "completed") return null;
+	if (status === "inProgress") {
+		const isOverdue = now > Date.parse(endsAt);
+		return (
+			<Chip
+				tone={isOverdue ? "refused" : "done"}
+				label={t(isOverdue ? "ride.overdue" : "ride.underWay")}
+			/>
+		);
+	}
+	if (now > Date.parse(startsAt)) return <Chip tone="waiting" label={t("ride.notStarted")} />;
+	return requests.length > 1 && <Chip tone="info" label={t("ride.carpool")} />;
+}
 
 /** The inside of a ride's card in a list. Its children are its buttons. */
 export function RideCard({ ride, children }: PropsWithChildren<{ ride: Ride }>) {
@@ -19,22 +37,21 @@ export function RideCard({ ride, children }: PropsWithChildren<{ ride: Ride }>) 
 
 	return (
 		<View style={styles.card}>
-			<View>
+			<View style={styles.header}>
 				<View style={styles.heading}>
 					<Text variant="heading">{formatWhen(ride.startsAt)}</Text>
-					{status === "inProgress" && <Chip tone="done" label={t("ride.underWay")} />}
-					{status === "planned" && ride.requests.length > 1 && (
-						<Chip tone="info" label={t("ride.carpool")} />
-					)}
+					<RideChip ride={ride} />
 				</View>
-				<Text variant="caption">
-					{joinParts(
-						vehicle.plate,
-						drivesIt ? vehicle.model : driver.name,
-						status !== "completed" &&
-							t("ride.backBy", { time: formatEnd(ride.startsAt, ride.endsAt) }),
-					)}
-				</Text>
+				<Inline>
+					<NumberPlate plate={vehicle.plate} />
+					<Text variant="caption">
+						{joinParts(
+							drivesIt ? vehicle.model : driver.name,
+							status !== "completed" &&
+								t("ride.backBy", { time: formatEnd(ride.startsAt, ride.endsAt) }),
+						)}
+					</Text>
+				</Inline>
 			</View>
 			{hitch && (
 				<Notice
@@ -62,6 +79,7 @@ export function RideCard({ ride, children }: PropsWithChildren<{ ride: Ride }>) 
 
 const styles = StyleSheet.create({
 	card: { gap: 12, paddingVertical: 14 },
+	header: { gap: 4 },
 	heading: {
 		flexDirection: "row",
 		flexWrap: "wrap",

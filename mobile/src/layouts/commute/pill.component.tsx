@@ -9,11 +9,13 @@ interface PillProps extends Omit<PressableProps, "style"> {
 	text: string;
 	icon?: IconName;
 	filled?: boolean;
+	/** As narrow as a touch target allows, so that seven fit on one line. */
+	compact?: boolean;
 	busy?: boolean;
 }
 
 /** A compact control, for where several stand in one card. */
-export function Pill({ text, icon, filled, busy, ...pressable }: PillProps) {
+export function Pill({ text, icon, filled, compact, busy, ...pressable }: PillProps) {
 	const colors = useColors();
 	const ink = pressable.disabled ? "hint" : filled ? "onPrimary" : "primary";
 	const fill = pressable.disabled ? "muted" : filled ? "primary" : "tint";
@@ -21,12 +23,12 @@ export function Pill({ text, icon, filled, busy, ...pressable }: PillProps) {
 		<Touchable
 			{...pressable}
 			aria-busy={busy}
-			style={[styles.pill, { backgroundColor: colors[fill] }]}
+			style={[styles.pill, compact && styles.compact, { backgroundColor: colors[fill] }]}
 		>
 			{busy ? (
 				<ActivityIndicator color={colors[ink]} aria-hidden />
 			) : (
-				<Text variant="strong" color={ink}>
+				<Text variant={compact ? "label" : "strong"} color={ink}>
 					{text}
 				</Text>
 			)}
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 14,
 		borderRadius: radius.pill,
 	},
+	compact: { minWidth: touchTarget, paddingHorizontal: 4 },
 });

@@ -7,7 +7,7 @@ import { RatingCard } from "../../components/rating/rating-card.component";
 import { formatLongDay, formatTimeOfDay, joinParts } from "../../locales/format";
 import { useOpen } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
-import { stopMark } from "./route-parts.component";
+import { getStopMark } from "./stop-mark";
 import { Ticket } from "./ticket.component";
 
 function RideEnds({ booking }: { booking: SeatBooking }) {
@@ -23,12 +23,12 @@ function RideEnds({ booking }: { booking: SeatBooking }) {
 				label={t("route.stops")}
 				stops={[
 					{
-						...stopMark(0, 2),
+						...getStopMark(0, 2),
 						title: first.name,
 						notes: [t("route.start")],
 						time: formatTimeOfDay(booking.departure),
 					},
-					{ ...stopMark(1, 2), title: last.name, notes: [endNote] },
+					{ ...getStopMark(1, 2), title: last.name, notes: [endNote] },
 				]}
 			/>
 		</Card>

@@ -1,12 +1,13 @@
-import { type BusRouteOnDay, type BusRun, isYetToLeave } from "@purser/contract";
+import type { BusRouteOnDay } from "@purser/contract";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { touchTarget } from "../../app/app-theme";
-import { Divider, Row, Text, Touchable, useNow } from "../../components";
+import { Divider, Row, Text, Touchable } from "../../components";
 import { formatCourse } from "./commute-words";
 import { type Booker, DepartureRow } from "./departure-row.component";
+import { useRiderRuns } from "./use-rider-runs";
 
 const departuresShown = 3;
 
@@ -19,12 +20,7 @@ interface RouteCardProps {
 /** A route with its next few departures of the day. */
 export function RouteCard({ route, booker, onOpen }: RouteCardProps) {
 	const { t } = useTranslation("commute");
-	const now = useNow(60_000);
-	const matters = ({ state, departsAt, ownBookingId }: BusRun) =>
-		isYetToLeave(state) ||
-		(state === "underWay" && ownBookingId !== null) ||
-		(state === "cancelled" && Date.parse(departsAt) > now);
-	const runs = route.runs.filter(matters);
+	const runs = useRiderRuns(route.runs);
 	const count = runs.length - departuresShown;
 
 	return (

@@ -4,14 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { Card, Chip, Inline, type Stop, Trail } from "../../components";
 import { MapView } from "../../components/maps";
-import { formatEta, formatRunningDays } from "./commute-words";
-
-/** A green pin for the start, a red one for the end, and rings between them. */
-export function stopMark(index: number, count: number): Pick<Stop, "icon" | "color"> {
-	if (index === 0) return { icon: "map-marker", color: "done" };
-	if (index === count - 1) return { icon: "map-marker", color: "refused" };
-	return { icon: "record-circle-outline", color: "primary" };
-}
+import { formatEta } from "./commute-words";
+import { RunningDays } from "./running-days.component";
+import { getStopMark } from "./stop-mark";
 
 interface RouteProps {
 	route: Pick<BusRoute, "name" | "stops">;
@@ -26,7 +21,7 @@ export function RouteStops({ route: { stops }, bus }: RouteProps) {
 			return { icon: "check-circle-outline", color: "hint", title: name, time: t("live.passed") };
 		}
 		const time = minutes === undefined ? undefined : formatEta(minutes);
-		return { ...stopMark(index, stops.length), title: name, time };
+		return { ...getStopMark(index, stops.length), title: name, time };
 	});
 	return (
 		<Card>
@@ -42,12 +37,14 @@ export function RouteMap({
 	children,
 }: PropsWithChildren<RouteProps & { height?: number }>) {
 	const { t } = useTranslation("commute");
+	// A loop passes a stop twice, and the map would label it twice.
+	const uniqueStops = [...new Map(stops.map((stop) => [`${stop.lat} ${stop.lng}`, stop])).values()];
 	return (
 		<MapView
 			label={t("route.map", { name })}
 			height={height}
 			trace={[stops]}
-			stops={stops}
+			stops={uniqueStops}
 			live={bus && { lat: bus.lat, lng: bus.lng, icon: "bus" }}
 		>
 			{children}
@@ -58,13 +55,15 @@ export function RouteMap({
 export function RouteFacts({ route }: { route: BusRoute }) {
 	const { t } = useTranslation("commute");
 	return (
-		<Inline>
-			<Chip label={formatRunningDays(route)} tone="info" />
-			<Chip label={t("route.seats", { count: route.capacity })} />
-			{route.drivers.map(({ id, name }) => (
-				<Chip key={id} label={name} />
-			))}
-			{route.drivers.length === 0 && <Chip label={t("route.noDriver")} tone="waiting" />}
-		</Inline>
+		<>
+			<RunningDays route={route} />
+			<Inline>
+				<Chip label={t("route.seats", { count: route.capacity })} />
+				{route.drivers.map(({ id, name }) => (
+					<Chip key={id} label={name} />
+				))}
+				{route.drivers.length === 0 && <Chip label={t("route.noDriver")} tone="waiting" />}
+			</Inline>
+		</>
 	);
 }

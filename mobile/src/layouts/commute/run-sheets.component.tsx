@@ -2,6 +2,7 @@ import { type BusRun, routes, runKeyOf } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet, showDone, SwitchField, TextField, useRouteForm } from "../../components";
+import { formatLongDay } from "../../locales/format";
 import { nameAndTime } from "./commute-words";
 
 interface RunSheetProps {
@@ -18,7 +19,7 @@ export function CancelRunSheet({ run, onClose }: RunSheetProps) {
 	return (
 		<FormSheet
 			title={t("run.cancelTitle", nameAndTime(run))}
-			text={t("run.cancelText")}
+			text={t("run.cancelText", { day: formatLongDay(run.date) })}
 			form={form}
 			submitLabel={t("run.cancel")}
 			danger

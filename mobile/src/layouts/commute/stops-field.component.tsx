@@ -15,7 +15,8 @@ import {
 	Section,
 	useField,
 } from "../../components";
-import { RouteMap, stopMark } from "./route-parts.component";
+import { RouteMap } from "./route-parts.component";
+import { getStopMark } from "./stop-mark";
 import { StopSheet } from "./stop-sheet.component";
 
 /** A route's stops in their order. */
@@ -39,7 +40,7 @@ export function StopsField<Values extends FieldValues>(field: FieldProps<Values>
 				{stops.length > 0 && (
 					<View>
 						{stops.map(({ name }, each) => {
-							const { icon, color } = stopMark(each, stops.length);
+							const { icon, color } = getStopMark(each, stops.length);
 							return (
 								<Row
 									key={each}

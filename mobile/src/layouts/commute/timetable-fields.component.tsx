@@ -2,6 +2,7 @@ import { everyWeekday } from "@purser/contract";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import {
 	Button,
@@ -65,20 +66,25 @@ export function RunningDaysField<Values extends FieldValues>(field: FieldProps<V
 	return (
 		<Section title={field.label}>
 			<Card>
-				<Inline>
+				<View style={styles.week}>
 					{everyWeekday.map((day) => (
 						<Pill
 							key={day}
 							role="checkbox"
+							compact
 							aria-checked={days.includes(day)}
 							filled={days.includes(day)}
 							text={weekdayName(day)}
 							onPress={() => onChange(toggled(days, day).sort())}
 						/>
 					))}
-				</Inline>
+				</View>
 				<FieldNote error={error} />
 			</Card>
 		</Section>
 	);
 }
+
+const styles = StyleSheet.create({
+	week: { flexDirection: "row", flexWrap: "wrap", columnGap: 3 },
+});

@@ -27,7 +27,11 @@ export function PassCard({ visit: { visitorEmail }, passCode }: PassProps) {
 	);
 }
 
-export function SharePassButton({ visit, passCode }: PassProps) {
+export function SharePassButton({
+	visit,
+	passCode,
+	isPrimary,
+}: PassProps & { isPrimary: boolean }) {
 	const { t } = useTranslation("visitors");
 	const { documents } = useServices();
 	const { org } = useMembership();
@@ -48,6 +52,7 @@ export function SharePassButton({ visit, passCode }: PassProps) {
 
 	return (
 		<Button
+			look={isPrimary ? "filled" : "outline"}
 			icon="share-variant-outline"
 			label={t("pass.share")}
 			action={{ busy, worksOffline: true }}

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Avatar, Chip, Inline, Row, Text } from "../../components";
-import { joinParts } from "../../locales/format";
 import { formatSpan } from "../../locales/format-schedule";
 import { useOpen } from "../../navigation/stack-params";
 import { useMembership } from "../../store/session";
@@ -28,18 +27,14 @@ export function VisitRow({ visit }: { visit: VisitSummary }) {
 	const { t } = useTranslation("visitors");
 	const open = useOpen();
 	const isOwnGuest = useMembership().member.id === visit.hostId;
-	const about = joinParts(
-		visit.visitorCompany,
-		!isOwnGuest && t("guestOf", { name: visit.hostName }),
-	);
 	return (
 		<Row
 			leading={<Avatar name={visit.visitorName} />}
-			title={visit.visitorName}
+			title={[visit.visitorName, visit.visitorCompany].filter(Boolean).join(", ")}
 			onPress={() => open(["Request", { id: visit.id }])}
 			subtitle={
 				<>
-					{!!about && <Text variant="caption">{about}</Text>}
+					{!isOwnGuest && <Text variant="caption">{t("guestOf", { name: visit.hostName })}</Text>}
 					<Text variant="caption">{formatSpan(visit.from, visit.to)}</Text>
 					<View style={styles.chips}>
 						<Inline>

@@ -9,8 +9,8 @@ export const cars = {
 	route: "Route",
 	vehicle: "Vehicle",
 	driver: "Driver",
-	seats_one: "1 seat",
-	seats_other: "{{count}} seats",
+	seats_one: "1\u00a0seat",
+	seats_other: "{{count}}\u00a0seats",
 	passengers_one: "1 passenger",
 	passengers_other: "{{count}} passengers",
 	form: {
@@ -53,6 +53,8 @@ export const cars = {
 	},
 	ride: {
 		underWay: "Under way",
+		overdue: "Overdue",
+		notStarted: "Not started",
 		carpool: "Carpool",
 		backBy: "back by {{time}}",
 		maintenance: "{{plate}} is in maintenance. This ride needs another vehicle.",

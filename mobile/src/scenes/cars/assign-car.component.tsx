@@ -9,6 +9,7 @@ import { CarpoolOffer } from "../../layouts/cars/carpool-offer.component";
 import { CrewField } from "../../layouts/cars/crew-field.component";
 import { describeVehicle } from "../../layouts/cars/vehicle-text";
 import { useShowRequest } from "../../layouts/requests/use-show-request";
+import { joinParts } from "../../locales/format";
 import type { SceneProps } from "../../navigation/stack-params";
 import { type Query, useRecord } from "../../store/queries";
 
@@ -46,7 +47,9 @@ function AssignForm({ options, query, alone, onAlone }: AssignFormProps) {
 			form={{ ...form, changed: false }}
 			submitLabel={t("assign.submit")}
 		>
-			<RouteCard request={request} />
+			<Section title={joinParts(request.number, request.requesterName)}>
+				<RouteCard request={request} />
+			</Section>
 			{carpools.length > 0 && (
 				<Section title={t("assign.sameWay")}>
 					{carpools.map((ride) => (

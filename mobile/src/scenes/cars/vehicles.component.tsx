@@ -1,9 +1,9 @@
 import { routes, type Vehicle } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
-import { Chip, Row, type Tone } from "../../components";
+import { Chip, type Tone } from "../../components";
 import { RecordListScreen } from "../../components/records";
-import { describeVehicle } from "../../layouts/cars/vehicle-text";
+import { VehicleRow } from "../../layouts/cars/vehicle-row.component";
 import type { SceneProps } from "../../navigation/stack-params";
 
 const tones: Record<Vehicle["status"], Tone> = {
@@ -26,11 +26,9 @@ export function VehiclesScene({ navigation }: SceneProps<"Vehicles">) {
 				text: t("vehicles.emptyText"),
 			}}
 			renderItem={(vehicle) => (
-				<Row
-					icon="car-outline"
-					title={vehicle.plate}
-					subtitle={describeVehicle(vehicle)}
-					trailing={
+				<VehicleRow
+					vehicle={vehicle}
+					chip={
 						<Chip tone={tones[vehicle.status]} label={t(`vehicles.status.${vehicle.status}`)} />
 					}
 					onPress={() => navigation.navigate("EditVehicle", { id: vehicle.id })}

@@ -1,19 +1,11 @@
 import { type BusRoute, routes } from "@purser/contract";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-	EmptyState,
-	Icon,
-	Pending,
-	RecordSheet,
-	Row,
-	RowCard,
-	Screen,
-	ScrollScreen,
-} from "../../components";
+import { EmptyState, Pending, Screen, ScrollScreen } from "../../components";
 import { formatCourse } from "../../layouts/commute/commute-words";
 import { LiveRoute } from "../../layouts/commute/live-bus.component";
+import { PickerCard } from "../../layouts/commute/picker-card.component";
 import { useList, useRecord } from "../../store/queries";
 import { currentRide } from "./current-ride";
 import { useNoRoutes } from "./use-no-routes";
@@ -34,7 +26,6 @@ const describe = (route: BusRoute) => ({
 export function LiveView({ tabs, routeId, onPick }: LiveViewProps) {
 	const { t } = useTranslation("commute");
 	const { create, empty } = useNoRoutes();
-	const [picking, setPicking] = useState(false);
 	const rides = useList(routes.listSeatBookings);
 	const ride = currentRide(rides.data?.filter((each) => !routeId || each.routeId === routeId));
 	const wantedId = routeId ?? ride?.routeId;
@@ -59,26 +50,14 @@ export function LiveView({ tabs, routeId, onPick }: LiveViewProps) {
 	}
 	return (
 		<ScrollScreen title={t("title")} top={tabs} query={query}>
-			<RowCard>
-				<Row
-					{...describe(route)}
-					trailing={<Icon name="chevron-down" color="hint" />}
-					onPress={() => setPicking(true)}
-				/>
-			</RowCard>
+			<PickerCard
+				row={describe(route)}
+				title={t("route.one")}
+				source={{ route: routes.listBusRoutes, describe }}
+				chosenIds={[route.id]}
+				onPick={(picked) => onPick(picked.id)}
+			/>
 			<LiveRoute key={route.id} route={route} departure={ride?.departure} />
-			{picking && (
-				<RecordSheet
-					title={t("route.one")}
-					source={{ route: routes.listBusRoutes, describe }}
-					chosenIds={[route.id]}
-					onClose={() => setPicking(false)}
-					onPick={(picked) => {
-						setPicking(false);
-						onPick(picked.id);
-					}}
-				/>
-			)}
 		</ScrollScreen>
 	);
 }

@@ -2,7 +2,7 @@ import { routes } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Row, Text } from "../../components";
+import { Row } from "../../components";
 import { RecordListScreen } from "../../components/records";
 import { formatCourse } from "../../layouts/commute/commute-words";
 import { RouteFacts } from "../../layouts/commute/route-parts.component";
@@ -19,20 +19,20 @@ export function RouteListScene({ navigation }: SceneProps<"BusRoutes">) {
 			searchLabel={t("timetable.searchBy")}
 			separateCards
 			renderItem={(route) => (
-				<Row
-					icon="bus"
-					title={route.name}
-					subtitle={
-						<View style={styles.summary}>
-							<Text variant="caption">{formatCourse(route)}</Text>
-							<RouteFacts route={route} />
-						</View>
-					}
-					onPress={() => navigation.navigate("BusRoute", { id: route.id })}
-				/>
+				<>
+					<Row
+						icon="bus"
+						title={route.name}
+						subtitle={formatCourse(route)}
+						onPress={() => navigation.navigate("BusRoute", { id: route.id })}
+					/>
+					<View style={styles.facts}>
+						<RouteFacts route={route} />
+					</View>
+				</>
 			)}
 		/>
 	);
 }
 
-const styles = StyleSheet.create({ summary: { gap: 6 } });
+const styles = StyleSheet.create({ facts: { gap: 12, paddingBottom: 14 } });

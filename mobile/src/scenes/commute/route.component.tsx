@@ -16,6 +16,7 @@ import { formatCourse, nameAndTime } from "../../layouts/commute/commute-words";
 import { DayStrip, useTravelDay } from "../../layouts/commute/day-strip.component";
 import { DepartureRow, useBooker } from "../../layouts/commute/departure-row.component";
 import { RouteFacts, RouteMap, RouteStops } from "../../layouts/commute/route-parts.component";
+import { useRiderRuns } from "../../layouts/commute/use-rider-runs";
 import { type SceneProps, useOpen } from "../../navigation/stack-params";
 import { useList, useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
@@ -25,13 +26,17 @@ function Departures({ isAdmin, ...query }: { routeId: string; date: string; isAd
 	const open = useOpen();
 	const booker = useBooker();
 	const timetable = useList(routes.listBusTimetable, { query });
+	const allRuns = timetable.data?.[0]?.runs ?? [];
+	const riderRuns = useRiderRuns(allRuns);
 	if (!timetable.data) return <Pending query={timetable} />;
 
-	const runs = timetable.data[0]?.runs.filter(({ state }) => state !== "over");
-	if (!runs?.length) {
+	const runs = isAdmin ? allRuns.filter(({ state }) => state !== "over") : riderRuns;
+	if (runs.length === 0) {
 		return (
 			<Card>
-				<Text color="hint">{t(runs ? "timetable.allLeft" : "timetable.noBuses")}</Text>
+				<Text color="hint">
+					{t(allRuns.length > 0 ? "timetable.allLeft" : "timetable.noBuses")}
+				</Text>
 			</Card>
 		);
 	}

@@ -1,4 +1,4 @@
-import { routes, runIdOf, runKeyOf } from "@purser/contract";
+import { routes, runIdOf, runKey, runKeyOf } from "@purser/contract";
 import { useTranslation } from "react-i18next";
 
 import { useAreas } from "../../app/area";
@@ -20,8 +20,14 @@ export function GateScene({ route: { params = {} }, navigation }: SceneProps<"Ga
 	const { busy, result, failure, retry } = scan;
 
 	const hasBuses = isFor(useMembership(), { module: "commute" });
-	const boarding = useList(routes.listBoardingRuns, { skip: !hasBuses });
+	const chosenRunKey = runKey.safeParse(params).data;
+	const boarding = useList(routes.listBoardingRuns, {
+		query: { routeId: chosenRunKey?.routeId },
+		skip: !hasBuses || !chosenRunKey,
+	});
 	const run = boarding.data?.find(({ id }) => id === runIdOf(params));
+	// A scan doesn't wait for the list to load. The run is dropped only once it is known to be closed.
+	const scanRunKey = boarding.data && !run ? undefined : chosenRunKey;
 
 	function actionsFor(props: ScanActionsProps) {
 		const { kind, recordId } = props.result;
@@ -52,10 +58,10 @@ export function GateScene({ route: { params = {} }, navigation }: SceneProps<"Ga
 			<Verdict busy={busy} result={result} failure={failure} />
 			<Scanner
 				// A pass that is still in view is read again for the newly chosen bus.
-				key={run?.id}
+				key={runIdOf(params)}
 				label={t("code")}
 				busy={busy}
-				onCode={(code) => scan.run({ body: { code, run: run && runKeyOf(run) } })}
+				onCode={(code) => scan.run({ body: { code, run: scanRunKey } })}
 			/>
 			<LinkSection title={t("more")} links={areas.flatMap((area) => area.gateLinks ?? [])} />
 		</ScrollScreen>

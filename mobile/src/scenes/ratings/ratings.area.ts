@@ -19,6 +19,7 @@ export const ratingsArea: Area = {
 	},
 	adminLinks: [
 		{
+			module: ["commute", "cars", "repairs"],
 			roles: ["admin"],
 			icon: "star-outline",
 			label: () => t("ratings:title"),

@@ -61,7 +61,9 @@ export function VisitDetail({ request: visit, query }: RequestViewProps<"visit">
 				onPress={() => setRevoking(true)}
 			/>
 		),
-		passCode && <SharePassButton key="share" visit={visit} passCode={passCode} />,
+		passCode && (
+			<SharePassButton key="share" visit={visit} passCode={passCode} isPrimary={!atGate} />
+		),
 		atGate && <GateButton key="gate" visit={visit} />,
 	].filter(Boolean);
 
