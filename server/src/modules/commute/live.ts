@@ -21,7 +21,10 @@ import {
 	instantAt,
 	type MemberContext,
 	type OrgDb,
+	type Slots,
+	statement,
 	type System,
+	type ValueOrSlot,
 } from "../../platform";
 import { advance, atStart, minutesToStops } from "./progress";
 import { readRoute, requireRouteDriver } from "./route-records";
@@ -30,12 +33,20 @@ import { readRun } from "./timetable";
 /** After a longer silence, the last position says nothing about which way the bus is going. */
 const progressKeptMinutes = 20;
 
-const selectPositions = (db: OrgDb, routeId: string, since: Date) =>
+const selectPositions = (db: OrgDb, routeId: ValueOrSlot<string>, since: ValueOrSlot<Date>) =>
 	db
 		.selectFrom("busPositions")
 		.selectAll()
 		.where("routeId", "=", routeId)
-		.where("at", ">=", since.toISOString());
+		.where(sql<boolean>`at >= ${since}`);
+
+/** Prefers the bus of `departure`, then the one that departed first. */
+const selectLivePosition = statement(
+	(db, slots: Slots<{ routeId: string; since: Date; departure: string | null }>) =>
+		selectPositions(db, slots.routeId, slots.since)
+			.orderBy(sql`(departure = ${slots.departure}) is true desc, date, departure, at desc`)
+			.limit(sql.lit(1)),
+);
 
 type StoredPosition = Awaited<ReturnType<ReturnType<typeof selectPositions>["execute"]>>[number];
 
@@ -99,9 +110,11 @@ export const liveHandlers = [
 	handle(routes.getBusPosition, async (call) => {
 		const { db, now, params, query } = call;
 		const route = await readRoute(db, params.routeId);
-		const bus = await selectPositions(db, route.id, subMilliseconds(now, busPositionLiveMs))
-			.orderBy(sql`(departure = ${query.departure ?? null}) is true desc, date, departure, at desc`)
-			.executeTakeFirst();
+		const [bus] = await selectLivePosition(db, {
+			routeId: route.id,
+			since: subMilliseconds(now, busPositionLiveMs),
+			departure: query.departure ?? null,
+		});
 		return bus ? toLiveBus(call, route, bus) : { live: false as const, routeId: route.id };
 	}),
 	handle(routes.publishBusPosition, (call) => publish(call, call.params.routeId, call.body)),

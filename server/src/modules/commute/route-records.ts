@@ -1,7 +1,14 @@
 import { type BusRoute, type Named, type RunKey, weekdayOf } from "@purser/contract";
 import { sql } from "kysely";
 
-import { forbidden, found, type MemberContext, type OrgDb } from "../../platform";
+import {
+	forbidden,
+	found,
+	type MemberContext,
+	type OrgDb,
+	type Slots,
+	statement,
+} from "../../platform";
 
 const selectRoutes = (db: OrgDb) =>
 	db
@@ -24,8 +31,13 @@ const selectRoutes = (db: OrgDb) =>
 
 export const selectActiveRoutes = (db: OrgDb) => selectRoutes(db).where("r.archived", "=", false);
 
+const selectRouteById = statement((db, { id }: Slots<{ id: string }>) =>
+	selectRoutes(db).where("r.id", "=", id),
+);
+
 export async function readRoute(db: OrgDb, id: string): Promise<BusRoute> {
-	return found(await selectRoutes(db).where("r.id", "=", id).executeTakeFirst(), "route");
+	const [route] = await selectRouteById(db, { id });
+	return found(route, "route");
 }
 
 /** Whatever adds a booking, closes a run or changes the timetable takes this lock first. */
