@@ -37,7 +37,7 @@ export const supplyRoutes = {
 		method: "GET",
 		path: "/supply-items/by-shelf",
 		summary:
-			"The catalog in shelf order. A search matches the start of a shelf or, if none does, names and codes",
+			"The catalog in shelf order. A search matches an aisle or shelf or, if none does, names and codes",
 		...forStorekeepers,
 		query: searchQuery,
 		response: pageOf(supplyItem),

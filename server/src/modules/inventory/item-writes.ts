@@ -33,49 +33,67 @@ const fields = importedFields.map((field) => sql.ref(field));
 
 const asRows = (records: object[]) => sql`(
 	select * from json_to_recordset(${JSON.stringify(records)}) as record (
-		id uuid, icon text, name text, code text, unit text, category text, "unitCost" numeric,
+		id uuid, icon text, stock int, name text, code text, unit text, category text, "unitCost" numeric,
 		"reorderLevel" int, shelf text, barcode text, description text)
-) sheet (id, icon, ${sql.join(fields)})`;
+) sheet (id, icon, stock, ${sql.join(fields)})`;
 
 const keptOrReplaced = fields.map(
 	(field) => sql`${field} = coalesce(sheet.${field}, item.${field})`,
 );
 
-const movesOf = (changes: ItemChange[]) => changes.map(({ id, delta }) => ({ itemId: id, delta }));
-
-/** The items to change must already be locked. */
-export async function writeItems(
-	context: OrgContext,
-	changes: ItemChange[],
-	isCodeFree: (code: string) => boolean,
-): Promise<void> {
-	const { db } = context;
-	const existing = changes.filter(({ isNew }) => !isNew);
-	const edits = existing
+/** The items must already be locked. */
+async function updateItems(context: OrgContext, changes: ItemChange[]) {
+	const edits = changes
 		.filter(({ values }) => Object.keys(values).length > 0)
 		.map(({ id, values }) => ({ id, ...values }));
 	if (edits.length > 0) {
 		await sql`
 			update supply_items item set ${sql.join(keptOrReplaced)}
 			from ${asRows(edits)} where item.id = sheet.id
-		`.execute(db);
+		`.execute(context.db);
 	}
-	await moveStock(context, { kind: "count", note: "Counted in a spreadsheet" }, movesOf(existing));
+	await moveStock(
+		context,
+		{ kind: "count", note: "Counted in a spreadsheet" },
+		changes.map(({ id, delta }) => ({ itemId: id, delta })),
+	);
+}
 
-	const added = changes.filter(({ isNew }) => isNew);
-	const codes = await makeUpCodes(
-		db,
-		added.filter(({ values }) => !values.code).length,
-		isCodeFree,
-	);
-	const items = added.map(({ id, values }) => ({
-		...values,
+/**
+ * Inserts each item with its stock and its opening movement in one statement. Inserting at 0 and
+ * calling `moveStock` would write every row and its index entries twice.
+ */
+async function insertItems(
+	{ db, actor, now }: OrgContext,
+	changes: ItemChange[],
+	isCodeFree: (code: string) => boolean,
+) {
+	const missingCodeCount = changes.filter(({ values }) => !values.code).length;
+	const codes = await makeUpCodes(db, missingCodeCount, isCodeFree);
+	const items = changes.map(({ id, values, delta }) => ({
 		id,
-		code: values.code ?? codes.shift(),
 		icon: iconFor(values.name),
+		stock: delta,
+		...values,
+		code: values.code ?? codes.shift(),
 	}));
-	await sql`insert into supply_items (id, icon, ${sql.join(fields)}) select * from ${asRows(items)}`.execute(
-		db,
-	);
-	await moveStock(context, { kind: "opening" }, movesOf(added));
+	await sql`
+		with inserted as (
+			insert into supply_items (id, icon, stock, ${sql.join(fields)}) select * from ${asRows(items)}
+			returning id, stock, unit_cost)
+		insert into stock_movements (item_id, kind, delta, pickup_delta, stock_after, unit_cost, actor_id, at)
+		select id, 'opening', stock, 0, stock, unit_cost, ${actor?.id ?? null}, ${now}
+		from inserted where stock > 0
+	`.execute(db);
+}
+
+export async function writeItems(
+	context: OrgContext,
+	changes: ItemChange[],
+	isCodeFree: (code: string) => boolean,
+): Promise<void> {
+	const updates = changes.filter(({ isNew }) => !isNew);
+	const insertions = changes.filter(({ isNew }) => isNew);
+	await updateItems(context, updates);
+	await insertItems(context, insertions, isCodeFree);
 }

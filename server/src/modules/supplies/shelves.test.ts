@@ -20,6 +20,10 @@ test("a search for an aisle excludes items that only have its letter in their na
 	expect(await listShelves({ q: "B" })).toEqual(["B1"]);
 });
 
+test("a search for shelf A1 excludes A10", async () => {
+	expect(await listShelves({ q: "a1" })).toEqual(["A1"]);
+});
+
 test("a search that matches no shelf matches names", async () => {
 	expect(await listShelves({ q: "screw" })).toEqual(["A2", "A10", null]);
 });

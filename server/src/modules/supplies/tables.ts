@@ -18,7 +18,7 @@ declare module "../../platform/database" {
 			shelf: string | null;
 			unitCost: string | null;
 			reorderLevel: number | null;
-			/** Written by `moveStock` alone, as is `awaitingPickup`. */
+			/** Changed by `moveStock` alone, as is `awaitingPickup`. */
 			stock: GeneratedAlways<number>;
 			awaitingPickup: GeneratedAlways<number>;
 			archived: Generated<boolean>;

@@ -6,14 +6,19 @@ import type { Cell } from "./grid";
 import { wordKey } from "./headers";
 import { money, whole } from "./number-cells";
 
+const singleSpacedAscii = /^[!-~]+(?: [!-~]+){0,100}$/;
+
 /** Collapses whitespace, and removes zero-width and control characters. */
-export const tidyText = (text: string, multiline = false): string =>
-	text
+export function tidyText(text: string, multiline = false): string {
+	// Most cells need nothing, and normalizing them dominated the profile of a large import.
+	if (singleSpacedAscii.test(text)) return text;
+	return text
 		.replace(/[\u200B\u2060\uFEFF]|(?!\s)\p{Cc}/gu, "")
 		.replace(/\r\n?/g, "\n")
 		.replace(multiline ? /[^\S\n]+/g : /\s+/g, " ")
 		.trim()
 		.normalize();
+}
 
 /** The same for two spellings of a name that differ only in case or spacing. */
 export const nameKey = (name: string): string => tidyText(name).toLowerCase();

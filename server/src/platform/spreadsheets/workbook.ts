@@ -3,6 +3,7 @@ import { fork } from "node:child_process";
 import type { FileContent, Row, SheetOptions } from "write-excel-file/node";
 
 import { type Cell, type Grid, maxLines, toLine, tooLarge, tooManyRows, unreadable } from "./grid";
+import { inTurns } from "./in-turns";
 
 export type WorkbookTask =
 	{ bytes: Uint8Array; maxRows: number } | { rows: Row[]; options: SheetOptions<FileContent> };
@@ -46,13 +47,18 @@ const inOwnProcess = (task: WorkbookTask, limits: { heapMb: number; seconds: num
 			.send(task);
 	});
 
+async function convertToGrid(name: string, rows: Cell[][]): Promise<Grid> {
+	const lines = [];
+	for await (const batch of inTurns([...rows.entries()])) {
+		lines.push(...batch.flatMap(([index, cells]) => toLine(index + 1, cells) ?? []));
+	}
+	return { name, lines };
+}
+
 export async function readWorkbook(bytes: Buffer): Promise<Grid[]> {
 	const answer = await inOwnProcess({ bytes, maxRows: maxLines }, { heapMb: 256, seconds: 30 });
 	if (!answer?.sheets) throw refusals[answer?.problem ?? "tooLarge"]();
-	return answer.sheets.map(({ name, rows }) => ({
-		name,
-		lines: rows.flatMap((cells, index) => toLine(index + 1, cells) ?? []),
-	}));
+	return Promise.all(answer.sheets.map(({ name, rows }) => convertToGrid(name, rows)));
 }
 
 export async function writeWorkbook(
