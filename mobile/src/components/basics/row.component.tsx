@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { IconName } from "../../app/app-icons-pack";
 import { Icon, IconTile } from "./icon.component";
@@ -25,6 +25,11 @@ interface RowProps {
 	onPress?: () => void;
 }
 
+/** At 100% text size. With less space than this, the control wraps below. */
+const minContentWidth = 168;
+/** From this font scale on, the text needs the width of the decorative icon. */
+const largeFontScale = 1.5;
+
 export function Row({
 	title,
 	subtitle,
@@ -37,9 +42,11 @@ export function Row({
 	flush,
 	onPress,
 }: RowProps) {
+	const fontScale = PixelRatio.getFontScale();
+	const mainStyle = [styles.main, { flexBasis: minContentWidth * fontScale }];
 	const content = (
 		<>
-			{icon ? <IconTile name={icon} /> : leading}
+			{icon ? fontScale < largeFontScale && <IconTile name={icon} /> : leading}
 			<View style={styles.texts}>
 				<Text variant="strong" color={danger ? "refused" : "text"}>
 					{title}
@@ -67,13 +74,13 @@ export function Row({
 				<Touchable
 					role={checked === undefined ? "button" : "checkbox"}
 					aria-checked={checked}
-					style={styles.main}
+					style={mainStyle}
 					onPress={() => onPress()}
 				>
 					{content}
 				</Touchable>
 			) : (
-				<View style={styles.main}>{content}</View>
+				<View style={mainStyle}>{content}</View>
 			)}
 			{control}
 		</View>
@@ -100,7 +107,7 @@ const styles = StyleSheet.create({
 	},
 	main: {
 		flexGrow: 1,
-		flexBasis: 168,
+		flexShrink: 1,
 		minHeight: 52,
 		flexDirection: "row",
 		alignItems: "center",

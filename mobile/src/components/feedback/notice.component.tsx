@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import type { IconName } from "../../app/app-icons-pack";
 import { radius, touchTarget, useColors } from "../../app/app-theme";
@@ -14,6 +14,9 @@ const toneIcons: Record<Tone, IconName> = {
 	done: "check-circle-outline",
 	refused: "alert-circle-outline",
 };
+
+/** At 100% text size. With less space than this, the button wraps below. */
+const minTextWidth = 96;
 
 export interface NoticeProps {
 	tone: Tone;
@@ -32,25 +35,27 @@ export function Notice({ tone, title, text, icon = toneIcons[tone], button }: No
 			style={[styles.notice, { backgroundColor: useColors()[fill] }]}
 		>
 			<Icon name={icon} color={ink} size={22} />
-			<View style={styles.texts}>
-				{!!title && (
-					<Text variant="strong" color={ink}>
-						{title}
-					</Text>
-				)}
-				{!!text && (
-					<Text variant="caption" color={ink}>
-						{text}
-					</Text>
+			<View style={styles.content}>
+				<View style={[styles.texts, { flexBasis: minTextWidth * PixelRatio.getFontScale() }]}>
+					{!!title && (
+						<Text variant="strong" color={ink}>
+							{title}
+						</Text>
+					)}
+					{!!text && (
+						<Text variant="caption" color={ink}>
+							{text}
+						</Text>
+					)}
+				</View>
+				{button && (
+					<Touchable style={styles.button} onPress={() => button.onPress()}>
+						<Text variant="strong" color={ink}>
+							{button.label}
+						</Text>
+					</Touchable>
 				)}
 			</View>
-			{button && (
-				<Touchable style={styles.button} onPress={() => button.onPress()}>
-					<Text variant="strong" color={ink}>
-						{button.label}
-					</Text>
-				</Touchable>
-			)}
 		</View>
 	);
 }
@@ -63,7 +68,8 @@ const styles = StyleSheet.create({
 		paddingVertical: 12,
 		borderRadius: radius.card,
 	},
-	texts: { flex: 1, justifyContent: "center" },
+	content: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: 12 },
+	texts: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
 	button: {
 		minWidth: touchTarget,
 		minHeight: touchTarget,

@@ -1,6 +1,6 @@
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
 import {
 	formatDay,
@@ -95,6 +95,7 @@ export function MomentField<Values extends FieldValues>({
 }: FieldProps<Values> & DayBounds) {
 	const { t } = useTranslation();
 	const { label, value, onChange, error, hint } = usePicked(field);
+	const fontScale = PixelRatio.getFontScale();
 	const [day, time] = value ? [localDay(value), localTime(value)] : [];
 	const pick = (newDay = min ?? localDay(Date.now()), newTime = "09:00") =>
 		onChange(new Date(`${newDay}T${newTime}`).toISOString());
@@ -102,7 +103,7 @@ export function MomentField<Values extends FieldValues>({
 	return (
 		<View role="group" aria-label={label}>
 			<View style={styles.pair}>
-				<View style={styles.day}>
+				<View style={[styles.day, { flexBasis: 150 * fontScale }]}>
 					<DayPicker
 						label={label}
 						value={day}
@@ -111,7 +112,7 @@ export function MomentField<Values extends FieldValues>({
 						onChange={(picked) => pick(picked, time)}
 					/>
 				</View>
-				<View style={styles.time}>
+				<View style={[styles.time, { flexBasis: 124 * fontScale }]}>
 					<TimePicker label={t("time")} value={time} onChange={(picked) => pick(day, picked)} />
 				</View>
 			</View>
@@ -122,6 +123,6 @@ export function MomentField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
 	pair: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-	day: { flexGrow: 3, flexBasis: 150 },
-	time: { flexGrow: 1, flexBasis: 124 },
+	day: { flexGrow: 3, flexShrink: 1 },
+	time: { flexGrow: 1, flexShrink: 1 },
 });

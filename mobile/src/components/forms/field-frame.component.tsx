@@ -1,6 +1,6 @@
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { color, fonts, radius, useColors } from "../../app/app-theme";
 import { Text } from "../basics/text.component";
@@ -49,9 +49,16 @@ export function FieldFrame({
 }: PropsWithChildren<FieldFrameProps>) {
 	const styles = useStyleSheet(themedStyles);
 	const borderColor = useColors()[error ? "refused" : focused ? "primary" : "fieldBorder"];
+	// Half of the label's line height, so that the outline crosses its middle at any text size.
+	const labelOverlap = 9 * PixelRatio.getFontScale();
 	return (
 		<View>
-			<Text aria-hidden variant="label" color={error ? "refused" : "primary"} style={styles.label}>
+			<Text
+				aria-hidden
+				variant="label"
+				color={error ? "refused" : "primary"}
+				style={[styles.label, { marginBottom: -labelOverlap }]}
+			>
 				{label}
 			</Text>
 			<View style={[styles.outline, (!!error || focused) && styles.emphasised, { borderColor }]}>
@@ -67,7 +74,6 @@ const themedStyles = StyleService.create({
 		zIndex: 1,
 		alignSelf: "flex-start",
 		marginHorizontal: 10,
-		marginBottom: -9,
 		paddingHorizontal: 4,
 		backgroundColor: color.card,
 	},

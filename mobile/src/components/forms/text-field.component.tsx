@@ -15,18 +15,23 @@ interface OutlinedInputProps extends TextInputProps {
 	ref?: Ref<TextInput>;
 }
 
+const lineHeight = 24;
+const inputPadding = 12;
+
 /** A text box that belongs to no form. */
 export function OutlinedInput({ label, error, hint, ...input }: OutlinedInputProps) {
 	const styles = useStyleSheet(themedStyles);
 	const colors = useColors();
 	const [focused, setFocused] = useState(false);
+	// On a phone, `numberOfLines` sets only the maximum height.
+	const minHeight = (input.numberOfLines ?? 3) * lineHeight + 2 * inputPadding;
 	return (
 		<FieldFrame label={label} error={error} hint={hint} focused={focused}>
 			<TextInput
 				aria-label={label}
 				accessibilityHint={error ?? hint}
 				placeholderTextColor={colors.hint}
-				style={[styles.input, input.multiline && styles.multiline]}
+				style={[styles.input, input.multiline && [styles.multiline, { minHeight }]]}
 				onFocus={() => setFocused(true)}
 				onBlur={() => setFocused(false)}
 				{...input}
@@ -100,6 +105,6 @@ export function NumberField<Values extends FieldValues>({
 }
 
 const themedStyles = StyleService.create({
-	input: { ...inputText, minHeight: 48, padding: 12 },
-	multiline: { minHeight: 96, textAlignVertical: "top" },
+	input: { ...inputText, minHeight: 48, padding: inputPadding },
+	multiline: { textAlignVertical: "top" },
 });

@@ -22,7 +22,8 @@ interface PositionSheetProps {
 export function PositionSheet({ title, value, onPick, onClose }: PositionSheetProps) {
 	const { t } = useTranslation(["places", "common"]);
 	const { maps } = useServices();
-	const [typed, setTyped] = useState(value ? formatCoordinates(value) : "");
+	const initialText = value ? formatCoordinates(value) : "";
+	const [typed, setTyped] = useState(initialText);
 	const [focus, setFocus] = useState(value);
 	const [locating, setLocating] = useState(false);
 	const [problem, setProblem] = useState<PositionProblemName>();
@@ -53,7 +54,7 @@ export function PositionSheet({ title, value, onPick, onClose }: PositionSheetPr
 	return (
 		<ConfirmSheet
 			title={title}
-			holdOpen
+			holdOpen={typed !== initialText}
 			confirm={{ label: t("common:done"), onPress: confirm }}
 			onClose={onClose}
 		>
@@ -68,6 +69,14 @@ export function PositionSheet({ title, value, onPick, onClose }: PositionSheetPr
 				autoCorrect={false}
 				selectTextOnFocus
 			/>
+			<PositionProblem problem={problem} />
+			<Button
+				look="ghost"
+				icon="crosshairs-gps"
+				label={t("position.useMine")}
+				action={{ busy: locating, worksOffline: true }}
+				onPress={locate}
+			/>
 			<MapView
 				label={t("position.map")}
 				height={280}
@@ -76,14 +85,6 @@ export function PositionSheet({ title, value, onPick, onClose }: PositionSheetPr
 				focus={focus}
 				picked={picked}
 				onPick={(position) => setTyped(formatCoordinates(position))}
-			/>
-			<PositionProblem problem={problem} />
-			<Button
-				look="ghost"
-				icon="crosshairs-gps"
-				label={t("position.useMine")}
-				action={{ busy: locating, worksOffline: true }}
-				onPress={locate}
 			/>
 		</ConfirmSheet>
 	);
