@@ -69,6 +69,7 @@ export const PaletteContext = createContext(light);
 
 /** The colours themselves, for props that aren't styles. */
 export const useColors = (): Palette => use(PaletteContext);
+export const useIsDarkTheme = (): boolean => useColors() === dark;
 
 /** Printed pages are light whatever the phone's theme. */
 export const paperColors: Palette = light;

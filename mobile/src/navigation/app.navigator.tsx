@@ -7,9 +7,8 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
 import { type ComponentType, useMemo } from "react";
-import { useColorScheme } from "react-native";
 
-import { fonts, useColors } from "../app/app-theme";
+import { fonts, useColors, useIsDarkTheme } from "../app/app-theme";
 import { useAreas } from "../app/area";
 import { JoinScene } from "../scenes/auth/join.component";
 import { SignInScene } from "../scenes/auth/sign-in.component";
@@ -28,7 +27,7 @@ function useNavigationTheme(): Theme {
 	const { primary, background, card, text, line, accent } = useColors();
 	const font = (fontFamily: string) => ({ fontFamily, fontWeight: "normal" as const });
 	return {
-		dark: useColorScheme() === "dark",
+		dark: useIsDarkTheme(),
 		colors: {
 			...DefaultTheme.colors,
 			primary,

@@ -1,9 +1,9 @@
 import type { Position } from "@purser/contract";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { PixelRatio, Platform, StyleSheet, useColorScheme, View } from "react-native";
+import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import NativeMap, { type LatLng, Marker, Polyline, type Region } from "react-native-maps";
 
-import { useColors } from "../../app/app-theme";
+import { useColors, useIsDarkTheme } from "../../app/app-theme";
 import type { MapProps } from "../../services/maps/maps";
 import { MapButtons } from "./map-buttons.component";
 import { anchorOf, MapMark, markSize } from "./map-mark.component";
@@ -49,7 +49,7 @@ export function StreetMap(props: MapProps) {
 			<NativeMap
 				ref={map}
 				style={StyleSheet.absoluteFill}
-				userInterfaceStyle={useColorScheme() === "dark" ? "dark" : "light"}
+				userInterfaceStyle={useIsDarkTheme() ? "dark" : "light"}
 				initialRegion={region}
 				scrollEnabled={movable}
 				zoomEnabled={movable}

@@ -11,10 +11,10 @@ import {
 	useLayoutEffect,
 	useRef,
 } from "react";
-import { KeyboardAvoidingView, useColorScheme, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { color, contentColumn, screenEdge } from "../../app/app-theme";
+import { color, contentColumn, screenEdge, useIsDarkTheme } from "../../app/app-theme";
 import { useAreas } from "../../app/area";
 import type { Query } from "../../store/queries";
 import { MembershipContext } from "../../store/session";
@@ -63,7 +63,7 @@ function useHeader({ title, headerButtons = [] }: ScreenProps) {
 		});
 	}, [navigation, title, looks]);
 
-	const onDarkGround = useColorScheme() === "dark" || title === undefined;
+	const onDarkGround = useIsDarkTheme() || title === undefined;
 	useFocusEffect(
 		useCallback(() => setStatusBarStyle(onDarkGround ? "light" : "dark"), [onDarkGround]),
 	);
