@@ -1,7 +1,7 @@
 import { en } from "@purser/mobile/src/locales/en";
 import { Row } from "@purser/mobile/src/components/basics/row.component";
 import { phoneServices } from "@purser/mobile/src/services/phone-services";
-import { act, cleanupAsync, fireEvent, screen, waitFor } from "@testing-library/react-native/pure";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native/pure";
 import axios from "axios";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -18,8 +18,8 @@ jest.mock("@purser/mobile/src/components/basics/row.component", () => {
 });
 const ActualRow = Row.getMockImplementation();
 
-afterEach(async () => {
-	await cleanupAsync();
+afterEach(() => {
+	screen.unmount();
 	Row.mockImplementation(ActualRow);
 });
 
@@ -83,8 +83,8 @@ describe("Android's back button in a sheet", () => {
 		expect(screen.queryByLabelText("Reason")).toBeNull();
 	});
 
-	test("asks before it discards typed text", async () => {
-		await act(async () => fireEvent.changeText(screen.getByLabelText("Reason"), "Over budget"));
+	test("asks before it discards typed text", () => {
+		fireEvent.changeText(screen.getByLabelText("Reason"), "Over budget");
 		pressBack();
 		expect(screen.getByLabelText("Reason").props.value).toBe("Over budget");
 

@@ -47,7 +47,10 @@ export async function launchApp(person) {
 
 export async function openDeepLink(path) {
 	const [, onUrl] = Linking.addEventListener.mock.lastCall;
-	await act(async () => onUrl({ url: `purser://${path}` }));
+	// Not an async act(), which reports a response that arrives as it exits.
+	act(() => onUrl({ url: `purser://${path}` }));
+	// Lets the screen's requests start.
+	await setTimeout();
 	await waitUntilLoaded();
 }
 

@@ -65,6 +65,7 @@ export const screenCaseQueries = {
 	MemberInvite: selectFirstId("invites"),
 	InviteUses: selectFirstId("invites"),
 	EditDepartment: selectFirstId("departments"),
+	DepartmentMembers: selectFirstId("departments"),
 	EditBuilding: selectFirstId("buildings"),
 	EditSavedPlace: selectFirstId("saved_places"),
 	EditArea: selectFirstId("areas"),

@@ -1,7 +1,7 @@
 import { areas } from "@purser/mobile/src/app/areas";
 import { en } from "@purser/mobile/src/locales/en";
 import { tabsOf } from "@purser/mobile/src/navigation/tabs.navigator";
-import { cleanupAsync, screen } from "@testing-library/react-native/pure";
+import { screen } from "@testing-library/react-native/pure";
 
 import { launchApp, openDeepLink } from "./launch-app";
 
@@ -35,7 +35,7 @@ const cases = registeredScreens.flatMap(getCases);
 describe.each([...new Set(cases.map(({ person }) => person))])("as %s", (person) => {
 	beforeAll(() => launchApp(person));
 	afterEach(() => openDeepLink("me"));
-	afterAll(cleanupAsync);
+	afterAll(() => screen.unmount());
 
 	test.each(cases.filter((screenCase) => screenCase.person === person))(
 		"$name renders from its deep link",

@@ -3,7 +3,6 @@ import { phoneServices } from "@purser/mobile/src/services/phone-services";
 import { newRecording } from "@purser/mobile/src/services/trips/recording";
 import { createTripQueue } from "@purser/mobile/src/services/trips/trip-queue";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { requireNativeModule } from "expo";
 import { Accuracy, ActivityType } from "expo-location";
 import { defineTask, isTaskDefined } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
@@ -15,8 +14,9 @@ jest.mock("expo-task-manager", () => {
 	return { ...actual, defineTask: jest.fn(actual.defineTask) };
 });
 
-// expo-location's own code runs, down to its native module.
-const native = requireNativeModule("ExpoLocation");
+// expo-location's own code runs, down to its native module. Under jest-expo, requireNativeModule
+// returns a new instance on each call, so this takes the instance that the library holds.
+const native = require("expo-location/build/ExpoLocation").default;
 const { tripLocation } = phoneServices;
 const answer = (status, more) => ({ status, granted: status === "granted", ...more });
 
