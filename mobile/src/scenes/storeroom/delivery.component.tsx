@@ -25,6 +25,7 @@ import { Availability } from "../../layouts/supplies/item-row.component";
 import { ItemScanner } from "../../layouts/supplies/item-scanner.component";
 import { type SceneProps, useStackNavigation } from "../../navigation/stack-params";
 import { useRecord } from "../../store/queries";
+import { useAction } from "../../store/use-action";
 
 /** The quantity starts empty, so that a line can't be booked without someone having counted it. */
 const newLine = (item: SupplyItem) => ({
@@ -39,7 +40,7 @@ interface DeliveryFormProps {
 	createdItemId?: string;
 }
 
-function DeliveryForm({ first, createdItemId = "" }: DeliveryFormProps) {
+function DeliveryForm({ first, createdItemId }: DeliveryFormProps) {
 	const { t } = useTranslation("supplies");
 	const navigation = useStackNavigation();
 	const [items, setItems] = useState(first ? [first] : []);
@@ -62,17 +63,11 @@ function DeliveryForm({ first, createdItemId = "" }: DeliveryFormProps) {
 		lines.append(newLine(item), { focusName: `lines.${itemIds.length}.qty` });
 	}
 
-	const createdItem = useRecord(routes.getSupplyItem, {
-		params: { id: createdItemId },
-		skip: !createdItemId,
-	}).data;
-	const addCreatedItem = useEffectEvent((item: SupplyItem) => {
-		navigation.setParams({ createdItemId: undefined });
-		add(item);
-	});
+	const loadItem = useAction(routes.getSupplyItem, { onDone: add });
+	const addCreatedItem = useEffectEvent((id: string) => loadItem.run({ params: { id } }));
 	useEffect(() => {
-		if (createdItem) addCreatedItem(createdItem);
-	}, [createdItem]);
+		if (createdItemId) addCreatedItem(createdItemId);
+	}, [createdItemId]);
 
 	return (
 		<FormScreen title={t("receive.title")} form={form} submitLabel={t("receive.submit")}>

@@ -103,7 +103,7 @@ const addUpBy = (by, entries) =>
 
 const march = { from: "2026-03", to: "2026-03" };
 const inMarch = notebook.filter(({ month }) => month === "2026-03");
-const useBy = async (reader, by, query) =>
+const listUseBy = async (reader, by, query) =>
 	(await reader.listSupplyUse({ query: { ...march, by, ...query } })).items;
 
 test("the month's reports agree with the notebook, before and after use is totalled", async () => {
@@ -117,7 +117,7 @@ test("the month's reports agree with the notebook, before and after use is total
 			{ month: "2026-04", qty: -2, cost: "-8.00", unpricedQty: 0 },
 		]);
 		for (const by of ["department", "item", "person"]) {
-			expect(await useBy(tomas, by), `${by}, ${moment}`).toMatchObject(addUpBy(by, inMarch));
+			expect(await listUseBy(tomas, by), `${by}, ${moment}`).toMatchObject(addUpBy(by, inMarch));
 		}
 		await server.jobs.sweep();
 	}
@@ -141,14 +141,16 @@ test("an approver sees their own departments and no others", async () => {
 		ownDepartments: [{ name: "Assembly" }],
 	});
 	for (const by of ["department", "item", "person"]) {
-		expect(await useBy(daniel, by)).toMatchObject(addUpBy(by, own));
-		expect(await useBy(tomas, by, { departmentId: assembly.id })).toEqual(await useBy(daniel, by));
+		expect(await listUseBy(daniel, by)).toMatchObject(addUpBy(by, own));
+		expect(await listUseBy(tomas, by, { departmentId: assembly.id })).toEqual(
+			await listUseBy(daniel, by),
+		);
 	}
 	const { org } = await daniel.getMe();
 	for (const departmentId of [finance.id, org.id]) {
 		expect((await daniel.attempt.exportSupplyReport({ query: { departmentId } })).status).toBe(404);
 	}
-	expect(await useBy(await hire({ name: "Noor", roles: ["approver"] }), "item")).toEqual([]);
+	expect(await listUseBy(await hire({ name: "Noor", roles: ["approver"] }), "item")).toEqual([]);
 });
 
 test("an export holds the same figures, with no cost where there was no price", async () => {
@@ -171,7 +173,7 @@ test("a report comes in pages", async () => {
 	const query = { ...march, by: "item", limit: 2 };
 	const { items, nextCursor } = await tomas.listSupplyUse({ query });
 	const rest = await tomas.listSupplyUse({ query: { ...query, cursor: nextCursor } });
-	expect([...items, ...rest.items]).toEqual(await useBy(tomas, "item"));
+	expect([...items, ...rest.items]).toEqual(await listUseBy(tomas, "item"));
 	expect(rest.nextCursor).toBeNull();
 });
 
