@@ -2,7 +2,7 @@ import type { ImportedRow, ImportResult } from "@purser/contract";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
 import { type PropsWithChildren, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 
 import { color } from "../../app/app-theme";
 import { formatNumber, joinParts } from "../../locales/format";
@@ -108,9 +108,8 @@ const themedStyles = StyleService.create({
 	filter: {
 		...cardSurface,
 		flexGrow: 1,
-		flexBasis: 80,
+		flexBasis: 66 * PixelRatio.getFontScale(),
 		alignItems: "center",
-		paddingHorizontal: 4,
 		paddingVertical: 10,
 	},
 	picked: { borderColor: color.primary, backgroundColor: color.tint },

@@ -32,10 +32,11 @@ function ReverseSheet({ itemId, movement, onClose }: ReverseSheetProps) {
 	});
 	return (
 		<FormSheet
-			title={t("movements.reverseTitle", {
-				entry: `${titleOf(movement)} ${signed(movement.delta)}`,
+			title={t("movements.reverseTitle")}
+			text={t("movements.reverseText", {
+				entry: titleOf(movement),
+				delta: signed(-movement.delta),
 			})}
-			text={t("movements.reverseText", { delta: signed(-movement.delta) })}
 			form={form}
 			submitLabel={t("movements.reverse")}
 			danger

@@ -10,7 +10,7 @@ export function StockChart({ item }: { item: SupplyItem }) {
 	const { t } = useTranslation("supplies");
 	const days = useRecord(routes.getStockHistory, { params: { id: item.id } }).data?.days ?? [];
 	const [first] = days;
-	if (!first) return null;
+	if (!first || days.every(({ stock }) => stock === 0)) return null;
 	const values = days.map(({ stock }) => stock);
 	return (
 		<Card>

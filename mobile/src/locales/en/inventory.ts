@@ -26,7 +26,7 @@ export const inventory = {
 		noneHint: "Give an item a reorder level, and it shows here once its stock falls to it.",
 		openCatalog: "Open the catalog",
 		export: "Export order list",
-		level: "{{stock, number}} left · reorder at {{reorderLevel, number}}",
+		level: "{{stock, number}} left · reorder\u00a0at\u00a0{{reorderLevel, number}}",
 		order: "Order {{qty, number}}",
 		out: "Out of stock",
 		unused: "No recent use",

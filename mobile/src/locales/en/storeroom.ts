@@ -118,8 +118,8 @@ export const storeroom = {
 		open: "Open {{number}}",
 		reverse: "Reverse entry",
 		reverseHint: "Undo a mistake with an opposite entry",
-		reverseTitle: "Reverse “{{entry}}”?",
-		reverseText: "Stock changes by {{delta}}. Both entries stay on record.",
+		reverseTitle: "Reverse this entry?",
+		reverseText: "Undoing “{{entry}}” changes stock by {{delta}}. Both entries stay on record.",
 		kind: {
 			opening: "Opening stock",
 			delivery: "Delivery",
