@@ -35,6 +35,7 @@ create table trip_point_batches (
 	trip_id uuid not null,
 	first_at timestamptz not null,
 	last_at timestamptz not null,
+	point_count int not null,
 	-- [[epoch milliseconds, lat, lng, accuracy in metres], ...] in time order.
 	points json not null,
 	primary key (org_id, trip_id, last_at),

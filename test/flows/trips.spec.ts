@@ -153,7 +153,7 @@ test("when printing fails, the same voucher can be shared again", async ({
 	expectedFailures.push("ERR_FAILED");
 	await page.route("**/dev/print", (route) => route.abort(), { times: 1 });
 	await button(page, "Generate voucher").click();
-	await expect(text(page, "Claim this trip without its End?")).toBeVisible();
+	await expect(text(page, "Claim an incomplete trip?")).toBeVisible();
 	await button(sheet(page), "Generate voucher").click();
 	await expect(text(page, /^The voucher is saved, but/)).toBeVisible();
 

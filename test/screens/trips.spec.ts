@@ -1,9 +1,29 @@
 import path from "node:path";
 
+import { handInTrip } from "@purser/dev/server/sample/hand-in-trip";
+import { receiptPhoto } from "@purser/dev/server/sample/receipt";
+
 import { button, expect, sheet, tab, text } from "../support/browser";
 import { repoRoot } from "../support/commands";
 import { drive, setPhone, startSampleTrip } from "../support/driving";
+import { straightDrive } from "../support/fixes";
 import { capture, test } from "./camera";
+
+/**
+ * Chromium drops a MediaQueryList's change event if `matches` is read before the event fires, and a
+ * running trip renders every second. Reading from a new list preserves the event.
+ */
+function preserveMediaQueryEvents() {
+	const matchMedia = window.matchMedia.bind(window);
+	window.matchMedia = (query) =>
+		Object.defineProperty(matchMedia(query), "matches", { get: () => matchMedia(query).matches });
+}
+
+async function saveSharedPdf(page, buttonName, fileName) {
+	const download = page.waitForEvent("download", { timeout: 60_000 });
+	await button(page, buttonName).click();
+	await (await download).saveAs(path.join(repoRoot, "screens", fileName));
+}
 
 test("recording a first trip", async ({ people, openApp, expectedFailures }) => {
 	const page = await openApp(people.jakub, "/trips/history");
@@ -15,7 +35,7 @@ test("recording a first trip", async ({ people, openApp, expectedFailures }) => 
 	await expect(button(page, "Settings")).toBeVisible();
 	await capture(page, "trips-no-permission");
 
-	await setPhone(page);
+	await page.addInitScript(preserveMediaQueryEvents);
 	await startSampleTrip(page);
 	await drive(page, 4300);
 	await capture(page, "trips-live");
@@ -75,9 +95,7 @@ test("a driver's past trips", async ({ people, openApp }) => {
 	await capture(page, "trips-expense-form");
 	await page.goBack();
 
-	const download = page.waitForEvent("download", { timeout: 60_000 });
-	await button(page, "Generate voucher").click();
-	await (await download).saveAs(path.join(repoRoot, "screens", "trips-voucher.pdf"));
+	await saveSharedPdf(page, "Generate voucher", "trips-voucher.pdf");
 	await text(page, /^Claimed with/).scrollIntoViewIfNeeded();
 	await capture(page, "trips-claimed");
 });
@@ -109,4 +127,41 @@ test("an admin's vouchers", async ({ people: { alex, sara }, openApp }) => {
 	await capture(page, "trips-vouchers-empty");
 	await button(page, "Export").click();
 	await capture(page, "trips-vouchers-export");
+});
+
+test("a voucher with flags, long texts and several receipts", async ({
+	people: { sara },
+	openApp,
+}) => {
+	const fixes = straightDrive(900, Date.now() - 3_600_000)
+		.map((fix, index) => ({ ...fix, accuracyM: index % 3 === 1 ? 120 : 5 }))
+		.toSpliced(600, 90)
+		.toSpliced(200, 120);
+	const params = await handInTrip(sara, fixes);
+	await sara.updateTrip({
+		params,
+		body: {
+			purpose: "Acceptance test of the new winch, with the customer's surveyor",
+			startAddress: "Head office",
+			endAddress: "Norddeutsche Schiffsausrüstungsgesellschaft, gate 4",
+		},
+	});
+	for (const [type, amount, shop] of [
+		["fuel", "84.10", "Harbour Fuel"],
+		["toll", "12.00", "Elbe Tunnel"],
+		["parking", "7.50", "Quay Parking"],
+		["toll", "12.00", "Elbe Tunnel"],
+		["other", "23.90", "River Ferry"],
+	]) {
+		const { id: receiptId } = await sara.uploadPhoto({ body: await receiptPhoto(shop, amount) });
+		await sara.createTripExpense({ params, body: { type, amount, note: shop, receiptId } });
+	}
+
+	const page = await openApp(sara, `/trips/${params.id}`);
+	await saveSharedPdf(page, "Generate voucher", "trips-voucher-flagged.pdf");
+	await expect(button(page, "Share voucher")).toBeVisible();
+	await button(page, /^Fuel/).scrollIntoViewIfNeeded();
+	await capture(page, "trips-flags");
+	await button(page, /^Fuel/).click();
+	await capture(page, "trips-receipt");
 });

@@ -11,12 +11,12 @@ import { useCurrentDistanceKm } from "./use-recordings";
 export function TripFacts({ trip }: { trip: TripSummary }) {
 	const { t } = useTranslation("trips");
 	const distanceKm = useCurrentDistanceKm(trip);
-	const stop = (end: "start" | "end", address: string, at: string | null): Stop => ({
+	const stop = (end: "start" | "end", address: string, at: string): Stop => ({
 		icon: "map-marker",
 		color: end === "start" ? "done" : "refused",
 		title: address || t(`trip.${end}`),
 		notes: [address && t(`trip.${end}`)],
-		time: at ? formatTime(at) : undefined,
+		time: formatTime(at),
 	});
 
 	return (
@@ -31,17 +31,23 @@ export function TripFacts({ trip }: { trip: TripSummary }) {
 				<Figures
 					figures={[
 						{ label: t("distance"), value: formatKm(distanceKm) },
-						{ label: t("duration"), value: durationOf(trip) },
+						trip.endAt
+							? { label: t("duration"), value: durationOf(trip) }
+							: { label: t("trip.runningSince"), value: formatTime(trip.startAt) },
 					]}
 				/>
-				<Divider />
-				<Trail
-					label={t("trip.route")}
-					stops={[
-						stop("start", trip.startAddress, trip.startAt),
-						stop("end", trip.endAddress, trip.endAt),
-					]}
-				/>
+				{!!trip.endAt && (
+					<>
+						<Divider />
+						<Trail
+							label={t("trip.route")}
+							stops={[
+								stop("start", trip.startAddress, trip.startAt),
+								stop("end", trip.endAddress, trip.endAt),
+							]}
+						/>
+					</>
+				)}
 			</Card>
 			{flagTexts(trip).map((flag) => (
 				<Notice key={flag.title} tone="waiting" {...flag} />

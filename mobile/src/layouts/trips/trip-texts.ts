@@ -22,7 +22,7 @@ export const formatStart = (startAt: string | number): string =>
 	`${formatDay(startAt)}, ${formatTime(startAt)}`;
 
 export const durationOf = ({ startAt, endAt }: TripSummary): string =>
-	endAt ? formatStopwatch(Date.parse(endAt) - Date.parse(startAt)) : "–";
+	formatStopwatch(Date.parse(endAt ?? startAt) - Date.parse(startAt));
 
 export function tripTitle({ purpose, startAddress: from, endAddress: to }: TripSummary): string {
 	return purpose ?? (from && to ? t("trips:trip.between", { from, to }) : t("trips:trip.untitled"));

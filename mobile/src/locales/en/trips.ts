@@ -75,7 +75,7 @@ export const trips = {
 	},
 	queue: {
 		title: "Waiting to upload",
-		points_zero: "Its End is still to upload",
+		points_zero: "The end time is still to upload",
 		points_one: "1 point still to upload",
 		points_other: "{{count, number}} points still to upload",
 		automatic: "Safe on this phone. It uploads by itself.",
@@ -95,6 +95,7 @@ export const trips = {
 	trip: {
 		title: "Trip",
 		route: "Route",
+		runningSince: "Started",
 		start: "Start",
 		end: "End",
 		between: "{{from}} to {{to}}",
@@ -128,8 +129,8 @@ export const trips = {
 			text: "Nothing was recorded after that.",
 		},
 		endMissing: {
-			title: "No End from the recording phone",
-			text: "Points that are still on that phone are missing from the distance.",
+			title: "The upload didn't finish",
+			text: "Points still on the recording phone are missing from the distance.",
 			confirmed: "The driver confirmed the trip as the server had it.",
 		},
 	},
@@ -156,10 +157,10 @@ export const trips = {
 		title: "Voucher",
 		generate: "Generate voucher",
 		share: "Share voucher",
-		locks: "Claims the trip and locks its expenses",
+		locks: "A voucher locks the trip and its expenses",
 		claimed: "Claimed with {{number}}",
 		locked: "The distance and expenses can no longer be changed.",
-		confirmTitle: "Claim this trip without its End?",
+		confirmTitle: "Claim an incomplete trip?",
 		confirmText:
 			"The phone that recorded it may still hold points. The voucher will be for {{distance}}, and will say that you confirmed it.",
 		notShared: "The voucher is saved, but its PDF couldn't be made or shared. Share it again.",

@@ -34,17 +34,13 @@ export const toBatchValues = (tripId: string, points: Fix[]) => ({
 	tripId,
 	firstAt: formatInstant(points[0]?.at),
 	lastAt: formatInstant(points.at(-1)?.at),
+	batchSize: points.length,
 	pointsJson: packPoints(points),
 });
 
-export const buildBatchInsert = ({
-	tripId,
-	firstAt,
-	lastAt,
-	pointsJson,
-}: Slots<BatchValues>) => sql`
-	insert into trip_point_batches (trip_id, first_at, last_at, points)
-	values (${tripId}, ${firstAt}, ${lastAt}, ${pointsJson})`;
+export const buildBatchInsert = (batch: Slots<BatchValues>) => sql`
+	insert into trip_point_batches (trip_id, first_at, last_at, point_count, points)
+	values (${batch.tripId}, ${batch.firstAt}, ${batch.lastAt}, ${batch.batchSize}, ${batch.pointsJson})`;
 
 const insertBatch = statement<BatchValues, unknown>((_db, values) => buildBatchInsert(values));
 

@@ -3,9 +3,11 @@ import {
 	isDuringTrip,
 	type Mileage,
 	noMileage,
+	pointsPerBatch,
 	type Routes,
 	routes,
 } from "@purser/contract";
+import { sql } from "kysely";
 
 import { type Call, conflict, handle, paginate, readCursor, Refusal } from "../../platform";
 import { alreadyClaimed, lockTripAndMileage, readOwnTrip } from "./own-trips";
@@ -68,12 +70,20 @@ async function listPoints(call: Call<Routes["listTripPoints"]>) {
 	const { db, params, query } = call;
 	const trip = await readOwnTrip(call, params.id);
 	const [cursorBatchLastAt = trip.startAt] = readCursor(query.cursor) ?? [];
+	// The margin covers the cursor's own batch and a batch that the page ends in.
+	const maxPointCount = query.limit + 2 * pointsPerBatch;
+	const finalBatchLastAt = sql<string>`(
+		select max(last_at) from (
+			select last_at, sum(point_count) over (order by last_at) as cumulative_count
+			from trip_point_batches where trip_id = ${trip.id} and last_at >= ${cursorBatchLastAt}
+		) batches where cumulative_count <= ${maxPointCount})`;
 	const points = db
 		.selectFrom("tripPoints")
 		.select(["lat", "lng", "accuracyM", "at"])
 		.where("tripId", "=", trip.id)
-		// Skips earlier batches by index, before the view unnests them.
-		.where("batchLastAt", ">=", cursorBatchLastAt);
+		// Without these bounds, each page would unnest and sort the whole trip.
+		.where("batchLastAt", ">=", cursorBatchLastAt)
+		.where("batchLastAt", "<=", finalBatchLastAt);
 	return paginate(points, query, ["batchLastAt", "at"]);
 }
 

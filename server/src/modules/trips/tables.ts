@@ -28,7 +28,13 @@ export type TripRow = Selectable<TripsTable>;
 declare module "../../platform/database" {
 	interface Tables {
 		trips: TripsTable;
-		tripPointBatches: { tripId: string; firstAt: Instant; lastAt: Instant; points: unknown };
+		tripPointBatches: {
+			tripId: string;
+			firstAt: Instant;
+			lastAt: Instant;
+			pointCount: number;
+			points: unknown;
+		};
 		/** A read-only view of `tripPointBatches`, with one row per point. */
 		tripPoints: {
 			tripId: string;
