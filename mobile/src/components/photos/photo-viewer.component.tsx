@@ -34,7 +34,7 @@ function FullPhoto({ id, label, zoom }: { id: string; label: string; zoom: numbe
 			<ScrollView horizontal tabIndex={0}>
 				<Image
 					accessible
-					alt={label}
+					accessibilityLabel={label}
 					source={{ uri }}
 					cachePolicy="none"
 					contentFit="contain"

@@ -80,6 +80,12 @@ export function voucherHtml(
 		(signer) => markup`<div><b>${t(`trips:document.signatures.${signer}`)}</b>
 			<small>${t("trips:document.signHere")}</small></div>`,
 	);
+	// The signatures may fall on a page of their own, which must still say what is being signed.
+	const signedSummary = t("trips:document.signedSummary", {
+		number,
+		name: voucher.memberName,
+		total: formatMoney(voucher.total, voucher.currency),
+	});
 	const photos = voucher.expenses.map(({ receiptId: id, type, amount, currency }) => {
 		if (!id) return null;
 		const kind = t(`trips:expense.types.${type}`);
@@ -111,6 +117,7 @@ export function voucherHtml(
 		<h2>${t("trips:expense.list")}</h2>
 		${expenseTable(voucher, receiptLabel)}
 		<footer>
+			<small>${signedSummary}</small>
 			<section class="columns signatures">${signatures}</section>
 			<small>${t("trips:document.timeZone", { timeZone })}</small>
 		</footer>

@@ -17,13 +17,14 @@ export const voucherStyle = `
 	.flag { margin: 0 0 4pt; padding: 6pt 8pt; background: ${waitingFill}; color: ${onWaiting};
 		font-size: 9pt; white-space: pre-line }
 	table { width: 100%; border-collapse: collapse }
-	th, td { padding: 6pt 8pt; border-bottom: 0.75pt solid ${line}; text-align: left;
+	th, td { padding: 4pt 8pt; border-bottom: 0.75pt solid ${line}; text-align: left;
 		vertical-align: top; white-space: nowrap }
 	tr > :last-child { text-align: right; font-variant-numeric: tabular-nums }
 	.wide { width: 60%; white-space: normal }
 	.total td { background: ${tint}; font-size: 12pt; font-weight: bold }
 	.allowance { margin-top: 8pt }
-	.signatures { margin: 0 0 18pt; padding-top: 64pt }
+	footer { padding-top: 16pt }
+	.signatures { margin: 0 0 12pt; padding-top: 40pt }
 	.signatures > div { padding-top: 4pt; border-top: 0.75pt solid ${text} }
 	tr, footer, figure { page-break-inside: avoid }
 	.new-page { margin-top: 0; page-break-before: always }

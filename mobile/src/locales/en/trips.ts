@@ -193,6 +193,7 @@ export const trips = {
 		noReceipt: "None",
 		timeZone: "Times are in {{timeZone}}. The distance was measured by the driver's phone.",
 		signatures: { claimant: "Claimant", approver: "Approved by", finance: "Finance office" },
+		signedSummary: "Signatures for {{number}}, claimed by {{name}}, with expenses of {{total}}",
 		signHere: "Date and signature",
 	},
 	signOut: {
