@@ -1,5 +1,5 @@
 import { callerWith, fetchTokens, newAddress, serverForThisFile, statusCounts } from "@purser/test";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 const server = await serverForThisFile();
 const stranger = callerWith(server);
@@ -88,6 +88,19 @@ describe("sign-in codes", () => {
 		expect(
 			statusCounts(await Promise.all(Array.from({ length: 60 }, newAddress).map(ask))),
 		).toEqual({ 200: 60 });
+	});
+
+	test("codes that could not be sent don't count against the address's limit", async () => {
+		const body = { identifier: newAddress() };
+		const outage = vi
+			.spyOn(server.mailbox.messenger, "sendMail")
+			.mockRejectedValue(new Error("SMTP connection refused"));
+		const replies = await Promise.all(
+			Array.from({ length: 5 }, () => stranger.attempt.sendSignInCode({ body })),
+		);
+		outage.mockRestore();
+		expect(statusCounts(replies)).toEqual({ 503: 5 });
+		expect((await stranger.attempt.sendSignInCode({ body })).status).toBe(200);
 	});
 
 	test("known and unknown addresses get the same answers", async () => {

@@ -54,7 +54,9 @@ export async function sendCode(system: System, identifier: string, ip: string): 
 		to: identifier,
 		subject: "Your Purser sign-in code",
 		text: `${code} is your Purser sign-in code. It works once, for ${codeMinutes} minutes. If you didn't ask for it, ignore this message.`,
-	}).catch((error: unknown) => {
+	}).catch(async (error: unknown) => {
+		// Otherwise retries during a mail outage would lock the address out after it ends.
+		await refund({ db, now }, sendsPerAddress, budgetSubject(system, identifier));
 		throw unavailable("The code could not be sent. Try again in a moment.", error);
 	});
 }
