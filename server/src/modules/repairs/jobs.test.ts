@@ -25,6 +25,14 @@ test("a repair reaches its area's technician on approval, and nobody else", asyn
 	expect([await jobCount(elena), await jobCount(elena, { view: "waiting" })]).toEqual([0, 1]);
 });
 
+test("a job is found by its number, title, point, area or building", async () => {
+	const { daniel, elena, report } = await repairOrg(server);
+	const { number } = await daniel.approveRequest({ params: await report() });
+	for (const q of [number, "halfway", "roller", "line", "hall"]) {
+		expect(await jobCount(elena, { q }), q).toBe(1);
+	}
+});
+
 test("without a technician who can act, it goes to all service staff", async () => {
 	const { admin, daniel, elena, noor, area, report, quote } = await repairOrg(server);
 	const params = await daniel.approveRequest({ params: await report() });

@@ -34,14 +34,33 @@ export const selectJobs = (
 
 const searchedText = sql`(select concat_ws(' ', r.search, b.search, a.search, own.search) as search)`;
 
+const maxCandidateCount = 200;
+
+/** If the longest word of `searchText` is rare, only the repairs that contain it are read. */
+async function buildJobSearch(db: OrgDb, searchText: string | undefined) {
+	const condition = matchesSearch("job.search", searchText);
+	if (!searchText) return condition;
+	const longestWordPattern = sql`(search_patterns(${searchText}))[1]`;
+	const { candidateIds } = await db
+		.selectNoFrom(
+			sql<string[]>`search_repair_ids(${longestWordPattern}, ${maxCandidateCount})`.as(
+				"candidateIds",
+			),
+		)
+		.executeTakeFirstOrThrow();
+	return candidateIds.length < maxCandidateCount
+		? sql<boolean>`own.request_id = any (${candidateIds}) and ${condition}`
+		: condition;
+}
+
 /** Open jobs come oldest first, and finished ones latest first. */
-export function listJobs(context: MemberContext, query: QueryOf<Routes["listRepairJobs"]>) {
+export async function listJobs(context: MemberContext, query: QueryOf<Routes["listRepairJobs"]>) {
 	const jobs = selectJobs(context.db, context.actor.id, query.view)
 		.innerJoin("buildings as b", "b.id", "a.buildingId")
 		.crossJoinLateral(searchedText.as("job"))
 		.select(["b.name as buildingName", "a.name as areaName"])
 		.select(["own.point", "own.photoIds", "own.quoteTotal"])
-		.where(matchesSearch("job.search", query.q));
+		.where(await buildJobSearch(context.db, query.q));
 	return query.view === "done"
 		? paginate(jobs, query, ["own.doneAt", "own.requestId"], "desc")
 		: paginate(jobs, query, ["r.createdAt", "r.id"]);
