@@ -34,7 +34,7 @@ export function EntryRow({ entry, onPress }: { entry: AccountEntry; onPress: () 
 		<Row
 			icon={icon}
 			title={title}
-			subtitle={joinParts(formatDay(entry.at), entry.reference)}
+			subtitle={joinParts(entry.reference, formatDay(entry.at))}
 			trailing={
 				<Text variant="strong" color={color}>
 					{amount}

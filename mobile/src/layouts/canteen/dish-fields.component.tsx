@@ -37,7 +37,7 @@ export function DishFields({ form, published }: DishFieldsProps) {
 								control={
 									dishes.length > 1 && (
 										<IconButton
-											icon="close"
+											icon="trash-can-outline"
 											color="hint"
 											label={t("removeDish", { number })}
 											onPress={() => remove(index)}

@@ -2,9 +2,10 @@ import { routes } from "@purser/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FormSheet, TextField, useRouteForm } from "../../components";
+import { FormSheet, useRouteForm } from "../../components";
 import { useMoney } from "../../components/payment";
 import { firstNameOf } from "../../locales/format";
+import { ReasonSheet } from "../requests/reason-sheet.component";
 import type { StepSheetProps } from "../requests/step-sheets.component";
 import { useShowRequest } from "../requests/use-show-request";
 import { isFree, type Repair } from "./stages";
@@ -32,15 +33,15 @@ export function AcceptSheet({ request, onClose }: StepSheetProps<Repair>) {
 
 export function DeclineSheet({ request, onClose }: StepSheetProps) {
 	const { t } = useTranslation("repairs", { keyPrefix: "decline" });
-	const form = useRouteForm(routes.declineQuote, {
-		params: { id: request.id },
-		defaults: { reason: "" },
-		onDone: useShowRequest(onClose),
-	});
 	return (
-		<FormSheet title={t("title")} form={form} submitLabel={t("button")} danger onClose={onClose}>
-			<TextField form={form} name="reason" label={t("reason")} hint={t("hint")} multiline />
-		</FormSheet>
+		<ReasonSheet
+			route={routes.declineQuote}
+			requestId={request.id}
+			title={t("title")}
+			hint={t("hint")}
+			submitLabel={t("button")}
+			onClose={onClose}
+		/>
 	);
 }
 

@@ -57,7 +57,7 @@ export const accounts = {
 		export: "Export balances",
 		exportHint: "With what each member owes",
 		import: "Import deductions",
-		importHint: "What payroll deducted becomes top-ups",
+		importHint: "Each one is recorded as a top-up",
 		intro:
 			"One row per deduction: the person's email address or name, the amount deducted, and a reference such as the payroll run. Nobody is credited twice for one reference.",
 	},

@@ -55,7 +55,7 @@ export const canteen = {
 		dishName: "Name",
 		price: "Price",
 		note: "Note (optional)",
-		notePlaceholder: "Vegetarian, contains nuts",
+		notePlaceholder: "Sides, diet or allergens",
 		reservedBy_one: "1 person has reserved it, and is told if it changes.",
 		reservedBy_other: "{{count}} people have reserved it, and are told if it changes.",
 		addDish: "Add a dish",

@@ -56,7 +56,6 @@ export const repairs = {
 	decline: {
 		button: "Decline",
 		title: "Decline this quote?",
-		reason: "Reason",
 		hint: "The technician will see this and send another.",
 	},
 	complete: {
@@ -72,7 +71,7 @@ export const repairs = {
 	ratePrompt: "Rate your repair",
 	jobs: {
 		title: "Repair jobs",
-		search: "Search by place, fault or number",
+		search: "Search by place or fault",
 		status: {
 			quote: "Needs a quote",
 			accept: "Quote sent",

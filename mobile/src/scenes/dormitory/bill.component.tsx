@@ -79,7 +79,7 @@ function BillScreen({ bill, query }: { bill: FeeBill; query: Query<unknown> }) {
 				<RowCard>
 					<Row
 						icon="wallet-outline"
-						title={t("formerMember.title", { name: bill.memberName })}
+						title={t("formerMember.title")}
 						subtitle={t(canPay ? "formerMember.adminHint" : "formerMember.hint")}
 						onPress={canPay ? () => open(["StaffAccount", { id: bill.memberId }]) : undefined}
 					/>

@@ -33,6 +33,7 @@ export function RepairRequestDetail({ request, query }: RequestViewProps<"repair
 	const [sheet, setSheet] = useState<keyof typeof sheets>();
 	const OpenSheet = sheet && sheets[sheet];
 	const lastStep = request.timeline.at(-1);
+	const showsQuoteFirst = actions.includes("accept") || actions.includes("pay");
 
 	const opener = (step: keyof typeof sheets) => (
 		<Button
@@ -87,6 +88,7 @@ export function RepairRequestDetail({ request, query }: RequestViewProps<"repair
 			{isMine && status === "done" && (
 				<RatingCard targetType="repair" targetId={id} question={t("rate")} />
 			)}
+			{showsQuoteFirst && <QuoteCard repair={request} />}
 			<Card>
 				<Row
 					flush
@@ -99,7 +101,7 @@ export function RepairRequestDetail({ request, query }: RequestViewProps<"repair
 			{actions.includes("approve") && (
 				<PayerChoice requesterName={request.requesterName} value={payer} onChange={setPayer} />
 			)}
-			<QuoteCard repair={request} />
+			{!showsQuoteFirst && <QuoteCard repair={request} />}
 			{OpenSheet && <OpenSheet request={request} onClose={() => setSheet(undefined)} />}
 		</RequestFrame>
 	);
