@@ -1,13 +1,7 @@
 import type { PageQuery, QueryOf, Routes, StaffAccount } from "@purser/contract";
 import { sql } from "kysely";
 
-import {
-	exactAmount,
-	found,
-	type MemberContext,
-	type OrgContext,
-	paginate,
-} from "../../platform";
+import { exactAmount, found, type MemberContext, type OrgContext, paginate } from "../../platform";
 import { buildMemberSearch, logChange } from "../people";
 import { amountOrZero } from "./amounts";
 
@@ -31,7 +25,10 @@ export async function readAccount(context: OrgContext, memberId: string): Promis
 	return found(account, "member");
 }
 
-export async function listAccounts(context: OrgContext, query: QueryOf<Routes["listStaffAccounts"]>) {
+export async function listAccounts(
+	context: OrgContext,
+	query: QueryOf<Routes["listStaffAccounts"]>,
+) {
 	const accounts = selectOpenAccounts(context)
 		.where(await buildMemberSearch(context.db, "m.search", query.q))
 		.$if(query.balance !== undefined, (all) =>
