@@ -2,9 +2,10 @@ import { globalAgent } from "node:http";
 import { setTimeout } from "node:timers/promises";
 
 import { createApp } from "@purser/mobile/src/app/create-app";
+import { Pending } from "@purser/mobile/src/components/feedback/skeleton.component";
 import { phoneServices } from "@purser/mobile/src/services/phone-services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-// The default entry unmounts after each test, and reports every server response as outside act().
+// The default entry would unmount the app after each test.
 import {
 	act,
 	configure,
@@ -15,7 +16,11 @@ import {
 } from "@testing-library/react-native/pure";
 import { Linking } from "react-native";
 
-configure({ asyncUtilTimeout: 20_000 });
+const timeoutMs = 20_000;
+
+// Responses from the real server and the app's timers update React at any time, outside act().
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+configure({ asyncUtilTimeout: timeoutMs });
 
 // RTK Query dispatches 500 ms after the last unmount, which must precede the environment's teardown.
 afterAll(() => setTimeout(700));
@@ -23,17 +28,18 @@ afterAll(() => setTimeout(700));
 export const apiUrl = process.env.SAMPLE_API_URL;
 const tokensByPerson = JSON.parse(process.env.SAMPLE_TOKENS);
 
-/** Waits until no request is in flight and no screen shows its loading state. */
-export const waitUntilLoaded = () =>
-	waitFor(
-		() => {
-			expect(Object.keys(globalAgent.sockets)).toEqual([]);
-			expect(
-				screen.UNSAFE_queryAllByProps({ role: "progressbar", "aria-label": "Loading" }).length,
-			).toBe(0);
-		},
-		{ interval: 10 },
-	);
+const isLoading = () =>
+	Object.keys(globalAgent.sockets).length > 0 ||
+	screen.UNSAFE_queryAllByType(Pending).some(({ props }) => !props.query.failure);
+
+/** Waits until no request is in flight and no skeleton shows. Cheaper than `waitFor`, which throws to retry. */
+async function waitUntilLoaded() {
+	const deadline = Date.now() + timeoutMs;
+	do {
+		if (Date.now() > deadline) throw new Error(`Still loading after ${timeoutMs} ms.`);
+		await setTimeout(5);
+	} while (isLoading());
+}
 
 /** Mounts the app with a phone's own services, signed in as a sample person or else signed out. */
 export async function launchApp(person) {
@@ -49,8 +55,6 @@ export async function openDeepLink(path) {
 	const [, onUrl] = Linking.addEventListener.mock.lastCall;
 	// Not an async act(), which reports a response that arrives as it exits.
 	act(() => onUrl({ url: `purser://${path}` }));
-	// Lets the screen's requests start.
-	await setTimeout();
 	await waitUntilLoaded();
 }
 
