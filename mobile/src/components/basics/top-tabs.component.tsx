@@ -48,7 +48,8 @@ const themedStyles = StyleService.create({
 		backgroundColor: color.card,
 	},
 	tab: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
 		minHeight: touchTarget,
 		justifyContent: "center",
 		paddingTop: 3,

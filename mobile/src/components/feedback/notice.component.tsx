@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
 		paddingVertical: 12,
 		borderRadius: radius.card,
 	},
-	content: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: 12 },
+	content: { flex: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: 12 },
 	texts: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
 	button: {
 		minWidth: touchTarget,
