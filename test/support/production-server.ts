@@ -22,7 +22,7 @@ export async function startServerProcess(
 	settings: NodeJS.ProcessEnv,
 	onLogLine: (line: string) => void,
 ) {
-	const child = spawn(process.execPath, ["server/dist/main.js"], {
+	const child = spawn(process.execPath, ["--max-old-space-size=1024", "server/dist/main.js"], {
 		cwd: repoRoot,
 		env: { ...process.env, ...settings },
 		stdio: ["ignore", "pipe", "pipe"],
