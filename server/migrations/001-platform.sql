@@ -28,11 +28,14 @@ end $$;
 -- Text as search and sorting see it: no case, no accents, no Hebrew or Arabic vowel points.
 -- ICU lowers every script, whichever locale the database was created with.
 create function fold(value text) returns text language sql immutable strict parallel safe
-return translate(
+-- ASCII needs no normalization, which is most of the cost.
+return case when octet_length(value) = length(value) then lower(value collate "C") collate "default"
+else translate(
 	lower(unaccent('unaccent'::regdictionary, normalize(
 		regexp_replace(normalize(value, nfkd), '[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]', '', 'g'),
 		nfc)) collate "und-x-icu"),
-	'ς', 'σ') collate "default";
+	'ς', 'σ') collate "default"
+end;
 
 -- A LIKE pattern for each word of a search, longest first, with the searcher's wildcards escaped.
 create function search_patterns(words text) returns text[] language plpgsql immutable strict parallel safe as $$
@@ -64,14 +67,15 @@ begin
 	return prefix || '-' || lpad(digits, greatest(4, length(digits)), '0');
 end $$;
 
--- The restricted role may add jobs, but not read the queue.
+-- The restricted role may add jobs, but not read the queue. A payload's recipient becomes the job's
+-- flag, because the queue's public view has flags and no payloads.
 create function enqueue_jobs(task text, payloads json[], priority int) returns void
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
 	if cardinality(payloads) = 0 then return; end if;
 	perform graphile_worker.add_jobs(array(
-		select (task, payload, null, null, null, null, priority, null)::graphile_worker.job_spec
-		from unnest(payloads) payload));
+		select (task, payload, null, null, null, null, priority, flags)::graphile_worker.job_spec
+		from unnest(payloads) payload, array_remove(array[payload ->> 'to'], null) flags));
 end $$;
 
 create table budgets (

@@ -66,12 +66,10 @@ async function eraseMember(context: OrgContext, account: Account, id: string) {
 	return [member.email, member.phone];
 }
 
-/** Mail that an outage holds up would keep the address. The queue's public view has no payloads. */
+/** Mail that an outage holds up would keep the address. A job's flag is its recipient. */
 const dropQueuedMail = ({ ownerDb }: System, addresses: readonly (string | null)[]) =>
 	sql`select from graphile_worker.complete_jobs(array(
-		select id from graphile_worker._private_jobs where payload ->> 'to' = any (${addresses})))`.execute(
-		ownerDb,
-	);
+		select id from graphile_worker.jobs where flags ?| ${addresses}))`.execute(ownerDb);
 
 /** The sign-in goes last, so that the person can simply try again if any step fails. */
 export async function deleteAccount(system: System, account: Account): Promise<void> {
