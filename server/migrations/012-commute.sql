@@ -65,6 +65,8 @@ create unique index one_seat_each on seat_bookings (org_id, route_id, date, depa
 	where status <> 'cancelled';
 create index on seat_bookings (org_id, member_id, departs_locally, id);
 create index on seat_bookings (org_id, code_prefix, date);
+-- Restoring a run looks up its cancelled seats, which one_seat_each excludes.
+create index on seat_bookings (org_id, route_id, date, departure) where cancel_reason is not null;
 call isolate('seat_bookings');
 
 -- Only the latest position of each bus. It goes when its driver is taken off the route.

@@ -37,6 +37,7 @@ create unique index vehicle_still_out on rides (org_id, vehicle_id) where status
 create unique index driver_still_out on rides (org_id, driver_id) where status = 'inProgress';
 create index on rides (org_id, starts_at, id) where status <> 'completed';
 create index on rides (org_id, starts_at, id);
+create index on rides (org_id, driver_id, starts_at, id) where status <> 'completed';
 create index on rides (org_id, driver_id, starts_at, id);
 call isolate('rides');
 

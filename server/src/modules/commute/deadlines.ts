@@ -17,7 +17,7 @@ export function timingOf({ org, now }: Moment, { date, departure }: Omit<RunKey,
 	return {
 		departsAt: departsAt.toISOString(),
 		isPast,
-		runState(closed: { cancelled: boolean; ended: boolean }): RunState {
+		runState: (closed: { cancelled: boolean; ended: boolean }): RunState => {
 			if (closed.cancelled) return "cancelled";
 			if (closed.ended || isPast("over")) return "over";
 			if (isPast("departs")) return "underWay";

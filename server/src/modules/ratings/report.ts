@@ -40,6 +40,8 @@ function listAverages(context: MemberContext, query: QueryOf<Routes["listRatingA
 		.selectFrom(sortable.as("subject"))
 		.innerJoin(totals.as("totals"), "totals.subjectId", "subject.id")
 		.select(["subject.id", "subject.name", "average", "count", "countByStars"])
+		// Redundant with the join, but without it the plan for drivers scans every member.
+		.where(sql<boolean>`subject.id = any (array(select distinct subject_id from rating_counts))`)
 		.where((eb) => eb.and({ "subject.id": query.subjectId }));
 	return paginate(rated, query, ["subject.search", "subject.id"]);
 }
