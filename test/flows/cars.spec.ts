@@ -112,6 +112,17 @@ test("two requests are dispatched as a carpool, driven and rated", async ({ serv
 	await expect(text(report, "Smooth and on time")).toBeVisible();
 });
 
+test("Reassign preselects the vehicle that was just assigned", async ({ server, openApp }) => {
+	const { mei, priya, approvedCar } = await orgWithFleet(server);
+	const request = await approvedCar(mei, 24);
+	const page = await openApp(priya, `/requests/${request.id}`);
+	await button(page, "Assign a car").click();
+	await pick(page, "Vehicle", "HW 310");
+	await button(page, "Assign").click();
+	await button(page, "Reassign").click();
+	await expect(button(page, "Vehicle: HW 310")).toBeVisible();
+});
+
 test("a vehicle in maintenance holds up its ride, which the dispatcher calls off", async ({
 	server,
 	openApp,

@@ -92,7 +92,7 @@ test("an admin's screens", async ({ people: { alex, mei }, openApp }) => {
 	await capture(page, "commute-cancel-run");
 });
 
-test("a no-show and a cancelled run", async ({ server, openApp }) => {
+test("a no-show and a cancelled run", async ({ server, openApp, expectedFailures }) => {
 	const { admin, mei, addRoute, at } = await busCompanyAtDawn(server);
 	const { run } = await addRoute();
 	await mei.bookSeat({ body: run });
@@ -101,6 +101,8 @@ test("a no-show and a cancelled run", async ({ server, openApp }) => {
 	await expect(text(riderPage, "Marked as a no-show")).toBeVisible();
 	await capture(riderPage, "commute-pass-no-show");
 
+	// The cached booking requests its pass once more before the cancellation is loaded.
+	expectedFailures.push("409");
 	await admin.cancelBusRun({ body: { ...run, reason: "The bus has a flat tyre." } });
 	await riderPage.reload();
 	await expect(text(riderPage, "Seat cancelled")).toBeVisible();

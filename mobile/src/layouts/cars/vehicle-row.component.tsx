@@ -1,10 +1,10 @@
 import type { Vehicle } from "@purser/contract";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Inline, Row } from "../../components";
+import { Inline, Row, Text } from "../../components";
 import { NumberPlate } from "./number-plate.component";
-import { describeVehicle } from "./vehicle-text";
 
 interface VehicleRowProps {
 	vehicle: Vehicle;
@@ -13,14 +13,16 @@ interface VehicleRowProps {
 }
 
 export function VehicleRow({ vehicle, chip, onPress }: VehicleRowProps) {
+	const { t } = useTranslation("cars");
 	return (
 		<Row
 			icon="car-outline"
-			title={describeVehicle(vehicle)}
+			title={vehicle.model ?? t("vehicle")}
 			subtitle={
 				<View style={styles.badges}>
 					<Inline>
 						<NumberPlate plate={vehicle.plate} />
+						<Text variant="caption">{t("seats", { count: vehicle.seats })}</Text>
 						{chip}
 					</Inline>
 				</View>

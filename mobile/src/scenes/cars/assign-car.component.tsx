@@ -103,7 +103,8 @@ export function AssignCarScene({ route: { params } }: SceneProps<"AssignCar">) {
 		<Loaded query={query} title={t("assign.title")}>
 			{(options) => (
 				<AssignForm
-					key={String(alone)}
+					// Cached options can predate the last assignment, so the form's defaults reset when it changes.
+					key={[alone, options.request.vehicleId, options.request.driverId].join()}
 					options={options}
 					query={query}
 					alone={alone}
