@@ -40,7 +40,7 @@ export const visitors = {
 		title: "Visitor pass",
 		share: "Share pass",
 		mailed: "The code was mailed to {{address}}.",
-		notMailed: "Share this with your visitor, who shows it at the gate.",
+		notMailed: "Share this with the visitor, who shows it at the gate.",
 		footnote: "Show this pass at the gate. Times are {{timeZone}} time.",
 	},
 	revoke: {
@@ -62,7 +62,7 @@ export const visitors = {
 	gate: {
 		title: "Visitor desk",
 		hint: "Expected, on site and walk-ins",
-		search: "Search by visitor, company or host",
+		search: "Search by visitor or host",
 		withCount: "{{label}} ({{count}})",
 		expected: {
 			tab: "Expected today",
