@@ -179,3 +179,32 @@ test.each(["71", "71.0", "００７１"])(
 		expect(await balanceOf(admin)).toBe("30.00");
 	},
 );
+
+const importDeduction = (admin, reference) =>
+	admin.importPayrollDeductions({
+		body: csvFile("Name,Deducted,Reference", `Alex Morgan,30.00,${reference}`),
+	});
+
+test.each(["Jan-27", "January 2027", "2027-01-01", "01/01/2027"])(
+	"payroll reference %s is not credited again after 2027-01",
+	async (reference) => {
+		const { admin } = await server.foundOrg();
+		await importDeduction(admin, "2027-01");
+		await importDeduction(admin, reference);
+		expect((await admin.getMyAccount()).balance).toBe("30.00");
+	},
+);
+
+test("payroll references of different months are both credited", async () => {
+	const { admin } = await server.foundOrg();
+	await importDeduction(admin, "2027-01");
+	await importDeduction(admin, "Feb-27");
+	expect((await admin.getMyAccount()).balance).toBe("60.00");
+});
+
+test("a payroll reference that could be two dates is an error", async () => {
+	const { admin } = await server.foundOrg();
+	const body = csvFile("Name,Deducted,Reference", "Alex Morgan,30.00,02/03/2027");
+	const { errors } = await admin.importPayrollDeductions({ body, query: { dryRun: true } });
+	expect(errors).toMatchObject([{ row: 2, message: expect.stringContaining("two dates") }]);
+});

@@ -14,9 +14,9 @@ import {
 import { notify } from "../notifications";
 import { spellAmount } from "./amounts";
 import { selectOpenAccounts } from "./balances";
-import { getCodeKey } from "./code-key";
 import { postEntries } from "./ledger";
 import { memberColumns, memberFinder } from "./member-finder";
+import { getPayrollKey } from "./payroll-key";
 
 const columns = {
 	...memberColumns,
@@ -40,7 +40,7 @@ interface Deduction {
 
 async function planDeductions({ db, org }: MemberContext, rows: SheetRow<typeof columns>[]) {
 	const findMember = await memberFinder(db);
-	const keys = [...new Set(rows.map(({ reference = "" }) => getCodeKey(reference)))];
+	const keys = [...new Set(rows.map(({ reference = "" }) => getPayrollKey(reference)))];
 	const recorded = await db
 		.selectFrom("accountEntries")
 		.select(["memberId", "payrollKey", "amount"])
@@ -57,12 +57,17 @@ async function planDeductions({ db, org }: MemberContext, rows: SheetRow<typeof 
 		if (!reference) {
 			return { outcome: "error", detail: "Give a reference, so that it is recorded only once." };
 		}
+		const payrollKey = getPayrollKey(reference);
+		if (!payrollKey) {
+			const detail = `The reference ${reference} could be two dates. Write it with the year first.`;
+			return { outcome: "error", detail };
+		}
 
 		const change = {
 			memberId: member.id,
 			amount,
 			payrollReference: reference,
-			payrollKey: getCodeKey(reference),
+			payrollKey,
 		};
 		const twin = earlierRow(keyOf(change), row.row);
 		if (twin) return { outcome: "error", detail: `Row ${twin} has the same person and reference.` };

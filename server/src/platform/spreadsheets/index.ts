@@ -5,3 +5,4 @@ export { importSheet, repeats, type Verdict } from "./import-sheet";
 export { inTurns } from "./in-turns";
 export { importProgressHandler } from "./progress";
 export type { SheetRow } from "./rows";
+export { readDay, readMonth } from "./dates";
