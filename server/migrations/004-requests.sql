@@ -73,7 +73,9 @@ where away.active and m.active and m.roles && '{approver,admin}';
 create function move_undecided_requests() returns trigger language plpgsql as $$
 begin
 	update requests set department_id = new.department_id
-	where org_id = new.org_id and requester_id = new.id and status = 'submitted';
+	where org_id = new.org_id and requester_id = new.id and status = 'submitted'
+		-- A walk-in that a guard registered belongs to its host's department, and stays there.
+		and department_id is not distinct from old.department_id;
 	return null;
 end $$;
 
