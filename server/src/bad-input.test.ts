@@ -7,7 +7,7 @@ import { rowsOfOrg } from "@purser/test/support/org-rows";
 import { findValidCall, selectRecords } from "@purser/test/support/valid-call";
 import { createOverrides } from "@purser/test/support/valid-call-overrides";
 import fc from "fast-check";
-import { PostgresDriver } from "kysely";
+import { PostgresDriver, sql } from "kysely";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
 const server = await serverForThisFile();
@@ -26,6 +26,14 @@ const overridesByRoute = createOverrides(tables, mei);
 beforeAll(() => {
 	const driver = PostgresDriver.prototype;
 	vi.spyOn(driver, "commitTransaction").mockImplementation(driver.rollbackTransaction);
+	const { runTransaction } = server.system;
+	vi.spyOn(server.system, "runTransaction").mockImplementation((work) =>
+		runTransaction(async (db) => {
+			const result = await work(db);
+			await sql`rollback and chain`.execute(db);
+			return result;
+		}),
+	);
 });
 afterAll(() => vi.restoreAllMocks());
 

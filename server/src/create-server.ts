@@ -26,6 +26,7 @@ import { startHeartbeat } from "./platform/heartbeat";
 import { serveModules } from "./platform/http/serve-modules";
 import { createJobs, type Jobs, workerCount } from "./platform/jobs";
 import { migrate } from "./platform/migrate";
+import { runPipelinedTransaction } from "./platform/pipelined-transaction";
 import { platformModule } from "./platform/platform-module";
 import { createSecrets } from "./platform/secrets";
 import { serializeError } from "./platform/serialize-error";
@@ -88,11 +89,23 @@ export async function createServer(services: ServerServices): Promise<Server> {
 	const heartbeat = startHeartbeat(databaseUrl, logDatabaseError);
 	const stream = heartbeat.createSocket;
 	// Separate pools, so that a burst of mail and a burst of calls don't starve each other.
-	const callPool = createPool(databaseUrl, logDatabaseError, { stream, max: 16, ...callTimeouts });
+	const callPool = createPool(databaseUrl, logDatabaseError, {
+		stream,
+		max: 16,
+		pipeline: true,
+		...callTimeouts,
+	});
 	const queuePool = createPool(databaseUrl, logDatabaseError, { stream, max: workerCount });
 
 	const ownerDb = createOwnerDb(callPool);
-	const system = { ownerDb, clock, messenger, modules, secrets: await createSecrets(secretKey) };
+	const system: System = {
+		ownerDb,
+		runTransaction: (work) => runPipelinedTransaction(callPool, work),
+		clock,
+		messenger,
+		modules,
+		secrets: await createSecrets(secretKey),
+	};
 	await serveModules(http, system);
 	const jobs = createJobs(system, queuePool, http.log);
 

@@ -2,6 +2,7 @@ import type { Home, Member, ModuleName, Org, Route } from "@purser/contract";
 
 import type { OrgDb, OwnerDb } from "./database";
 import type { Messenger } from "./messenger";
+import type { RunTransaction } from "./pipelined-transaction";
 import type { Refusal } from "./refusal";
 import type { Secrets } from "./secrets";
 
@@ -17,6 +18,8 @@ export type Actor = Pick<Member, "id" | "name" | "roles" | "departmentId">;
 /** What code outside any organisation works with: public routes, jobs and sweeps. */
 export interface System {
 	ownerDb: OwnerDb;
+	/** Opens the transaction of an API call, as the owner. */
+	runTransaction: RunTransaction;
 	clock: Clock;
 	secrets: Secrets;
 	messenger: Messenger;

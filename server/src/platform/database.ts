@@ -4,7 +4,6 @@ import {
 	Kysely,
 	PostgresDialect,
 	type PostgresPool,
-	type PostgresPoolClient,
 } from "kysely";
 import pg from "pg";
 
@@ -65,29 +64,49 @@ export function createPool(
 }
 
 const maxPreparedStatements = 1000;
+const statementNames = new Map<string, string>();
 
-/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
-function withPreparedStatements(pool: pg.Pool): PostgresPool {
-	const names = new Map<string, string>();
-	const nameOf = (text: string) => {
-		if (!names.has(text) && names.size < maxPreparedStatements) names.set(text, `s${names.size}`);
-		return names.get(text);
-	};
-	return {
-		end: () => pool.end(),
-		async connect() {
-			const client = await pool.connect();
-			const query = (text: string, values: unknown[] = []): unknown =>
-				values.length > 0 ? client.query({ name: nameOf(text), text, values }) : client.query(text);
-			return { query: query as PostgresPoolClient["query"], release: () => client.release() };
-		},
-	};
+function getStatementName(text: string): string | undefined {
+	if (!statementNames.has(text) && statementNames.size < maxPreparedStatements) {
+		statementNames.set(text, `s${statementNames.size}`);
+	}
+	return statementNames.get(text);
 }
 
-export const createOwnerDb = (pool: pg.Pool): OwnerDb =>
+/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
+export const sendQuery = (client: pg.PoolClient, text: string, values: unknown[] = []) =>
+	values.length > 0
+		? client.query({ name: getStatementName(text), text, values })
+		: client.query(text);
+
+/** Shared, because it caches each name that it converts. */
+const camelCasePlugin = new CamelCasePlugin();
+
+interface Connection {
+	query: (text: string, values?: unknown[]) => Promise<pg.QueryResult>;
+	release: () => void;
+}
+
+/** Whoever created the pool behind `connect` also ends it. */
+export const createDb = (connect: () => Promise<Connection>): OwnerDb =>
 	new Kysely<Tables>({
-		dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-		plugins: [new CamelCasePlugin()],
+		dialect: new PostgresDialect({
+			// Kysely's type also covers cursors, which this server doesn't use.
+			pool: {
+				connect: connect as unknown as PostgresPool["connect"],
+				end: () => Promise.resolve(),
+			},
+		}),
+		plugins: [camelCasePlugin],
+	});
+
+export const createOwnerDb = (pool: pg.Pool): OwnerDb =>
+	createDb(async () => {
+		const client = await pool.connect();
+		return {
+			query: (text, values) => sendQuery(client, text, values),
+			release: () => client.release(),
+		};
 	});
 
 /** Whether a PATCH body changes anything; an UPDATE without columns is a syntax error. */

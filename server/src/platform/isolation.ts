@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import type { Account, Actor, MemberContext, OrgContext, System } from "./context";
 import type { OrgDb, OwnerDb } from "./database";
 import { signedOut } from "./refusal";
+import { type Slots, statement } from "./statement";
 
 const asIsolated = (transaction: OwnerDb) => transaction as OrgDb;
 
@@ -38,25 +39,26 @@ interface Caller {
 	org: Org | null;
 }
 
+const enterSession = statement(
+	(_db, { sessionId, now }: Slots<{ sessionId: string; now: Date }>) =>
+		sql<Caller>`select * from enter_session(${sessionId}, ${now})`,
+);
+
 /**
  * Runs work as a session's member; the context is null for someone who has joined no organisation.
  * Session and roles are read afresh, so that sign-out and role changes hold from the next call.
  */
 export function inSession<Result>(
-	{ ownerDb, clock, secrets, modules }: System,
+	{ runTransaction, clock, secrets, modules }: System,
 	sessionId: string,
 	work: (account: Account, context: MemberContext | null) => Result | Promise<Result>,
 ): Promise<Result> {
-	return ownerDb.transaction().execute(async (transaction) => {
+	return runTransaction(async (transaction) => {
+		const db = asIsolated(transaction);
 		const now = clock();
-		const { rows } = await sql<Caller>`select * from enter_session(${sessionId}, ${now})`.execute(
-			transaction,
-		);
-		if (!rows[0]) throw signedOut();
-		const { account, actor, org } = rows[0];
-		return work(
-			account,
-			actor && org && { db: asIsolated(transaction), org, now, actor, secrets, modules },
-		);
+		const [caller] = await enterSession(db, { sessionId, now });
+		if (!caller) throw signedOut();
+		const { account, actor, org } = caller;
+		return work(account, actor && org && { db, org, now, actor, secrets, modules });
 	});
 }

@@ -1,9 +1,11 @@
 import { createHmac, randomInt, subtle } from "node:crypto";
 
-import { addMinutes } from "date-fns";
-import { jwtVerify, SignJWT } from "jose";
+import { addMinutes, fromUnixTime } from "date-fns";
+import { type JWTPayload, jwtVerify, SignJWT } from "jose";
+import { LruMap } from "toad-cache";
 
 const accessTokenMinutes = 15;
+const maxCachedTokens = 20_000;
 
 export interface Secrets {
 	/** A keyed hash. The purpose keeps one use's hashes worthless in another. */
@@ -23,6 +25,22 @@ export async function createSecrets(secretKey: string): Promise<Secrets> {
 		false,
 		["sign", "verify"],
 	);
+
+	// Only the signature check is cached. Expiry and the session are checked on every call.
+	const verifiedClaims = new LruMap<JWTPayload>(maxCachedTokens);
+	async function verifyToken(token: string, now: Date): Promise<JWTPayload | null> {
+		try {
+			const { payload } = await jwtVerify(token, tokenKey, {
+				algorithms: ["HS256"],
+				currentDate: now,
+			});
+			verifiedClaims.set(token, payload);
+			return payload;
+		} catch {
+			return null;
+		}
+	}
+
 	return {
 		sign,
 		issueAccessToken: (sessionId, now) =>
@@ -32,11 +50,11 @@ export async function createSecrets(secretKey: string): Promise<Secrets> {
 				.setIssuedAt(now)
 				.setExpirationTime(addMinutes(now, accessTokenMinutes))
 				.sign(tokenKey),
-		readAccessToken: (token, now) =>
-			jwtVerify(token, tokenKey, { algorithms: ["HS256"], currentDate: now }).then(
-				({ payload }) => payload.sub ?? null,
-				() => null,
-			),
+		async readAccessToken(token, now) {
+			const claims = verifiedClaims.get(token) ?? (await verifyToken(token, now));
+			const isUnexpired = claims?.exp !== undefined && now < fromUnixTime(claims.exp);
+			return isUnexpired ? (claims.sub ?? null) : null;
+		},
 	};
 }
 

@@ -5,12 +5,14 @@ import { handle, type ServerModule } from "../../platform";
 export const homeModule: ServerModule = {
 	handlers: [
 		handle(routes.getHome, async (call) => {
-			const home: Home = {};
-			for (const module of call.modules) {
-				const enabled = !module.name || call.org.enabledModules.includes(module.name);
-				if (enabled) Object.assign(home, await module.home?.(call));
-			}
-			return home;
+			const enabledModules = call.modules.filter(
+				({ name }) => !name || call.org.enabledModules.includes(name),
+			);
+			// Started together, so that their queries share one round trip.
+			const parts = await Promise.all(
+				enabledModules.flatMap((module) => module.home?.(call) ?? []),
+			);
+			return Object.assign({}, ...parts) as Home;
 		}),
 	],
 };

@@ -147,7 +147,7 @@ async function applyStep(
 		(await effect?.(context, request, body as never)) ?? {};
 	const isDecision = step.action === "approve" || step.action === "reject";
 	const selfDecided = isDecision && actor?.id === request.requesterId;
-	await recordStep(db, {
+	const stepValues = {
 		requestId: request.id,
 		action: step.action,
 		status,
@@ -157,13 +157,11 @@ async function applyStep(
 		note,
 		selfDecided,
 		now,
-	});
-	await mailAbout(context, request, {
-		action: step.action,
-		from: request.status,
-		to: status,
-		note,
-	});
+	};
+	await Promise.all([
+		recordStep(db, stepValues),
+		mailAbout(context, request, { action: step.action, from: request.status, to: status, note }),
+	]);
 }
 
 /** Takes a step for the caller, if it is theirs to take and the request's status allows it. */

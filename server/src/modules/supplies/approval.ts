@@ -52,10 +52,14 @@ export async function takeStock(
 ) {
 	const lines = asApproved(await lockLines(context.db, request.id), body.lines ?? []);
 	requireStock(lines);
-	await saveApprovedLines(context.db, request.id, lines);
-	await moveStock(
-		context,
-		{ kind: "approval", request },
-		lines.map(({ itemId, qty, unitCost }) => ({ itemId, delta: -qty, pickupDelta: qty, unitCost })),
-	);
+	const moves = lines.map(({ itemId, qty, unitCost }) => ({
+		itemId,
+		delta: -qty,
+		pickupDelta: qty,
+		unitCost,
+	}));
+	await Promise.all([
+		saveApprovedLines(context.db, request.id, lines),
+		moveStock(context, { kind: "approval", request }, moves),
+	]);
 }

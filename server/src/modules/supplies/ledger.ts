@@ -63,7 +63,7 @@ const applyMovements = statement(
 );
 
 /**
- * The only way that stock changes: each item's figures and its ledger entry, in one statement
+ * The only way that an existing item's stock changes: each item's figures and its ledger entry, in one statement
  * however many there are. Takes one move per item. With several items, lock them in order of id first.
  */
 export async function moveStock(

@@ -1,5 +1,6 @@
 import { actsAs, id, refusalBody, type Route } from "@purser/contract";
 import type { FastifyInstance, FastifyRequest, FastifySchema } from "fastify";
+import pLimit from "p-limit";
 import { z } from "zod";
 
 import type { Handler, MemberContext, OrgContext, System } from "../context";
@@ -38,8 +39,15 @@ function admit(route: Route, context: MemberContext | null): asserts context is 
 
 async function readUpload(request: FastifyRequest): Promise<FileContent | undefined> {
 	const part = request.isMultipart() ? await request.file() : undefined;
-	return part && { name: part.filename, type: part.mimetype, bytes: await part.toBuffer() };
+	if (!part) return undefined;
+	const bytes = await part.toBuffer();
+	// `toBuffer` doesn't throw if the size limit falls exactly on a chunk boundary.
+	if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+	return { name: part.filename, type: part.mimetype, bytes };
 }
+
+/** An upload holds its connection while it is decoded, so a burst would take the whole pool. */
+const limitUploadConcurrency = pLimit(4);
 
 async function answer(system: System, { route, run }: Handler, request: FastifyRequest) {
 	// Read before the transaction opens, so that a slow upload holds no database connection.
@@ -68,10 +76,13 @@ async function answer(system: System, { route, run }: Handler, request: FastifyR
 		});
 	}
 
-	return inSession(system, request.sessionId, (account, context) => {
-		admit(route, context);
-		return once(context, { accountId: account.id, request, file }, () => runWith(context));
-	});
+	const { sessionId } = request;
+	const runAsMember = () =>
+		inSession(system, sessionId, (account, context) => {
+			admit(route, context);
+			return once(context, { accountId: account.id, request, file }, () => runWith(context));
+		});
+	return file ? limitUploadConcurrency(runAsMember) : runAsMember();
 }
 
 export function registerRoute(app: FastifyInstance, system: System, handler: Handler): void {
