@@ -57,13 +57,8 @@ export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogg
 			runner = await run({
 				...options,
 				concurrency: workerCount,
-				// Fetches and completes jobs in batches, which saves two commits per mail.
-				preset: {
-					worker: {
-						localQueue: { size: 20, ttl: 10_000, refetchDelay: { durationMs: 200, threshold: 19 } },
-						completeJobBatchDelay: 50,
-					},
-				},
+				// Records finished jobs in batches, which saves a commit per mail.
+				preset: { worker: { completeJobBatchDelay: 50 } },
 				crontab: "* * * * * sweep ?max=1&priority=-1",
 			});
 		},

@@ -2,17 +2,23 @@ import { openActions, type RequestDetail, type TimelineEntry, workflows } from "
 import { sql } from "kysely";
 
 import {
+	defineStatementVariants,
 	found,
 	type MemberContext,
 	notFound,
 	requireModule,
 	type Slots,
-	statement,
 } from "../../platform";
 import { kindNamed } from "./kind";
 import { selectRequests } from "./lists";
 import { partiesOf } from "./parties";
-import { type CallerFacts, callerFacts, isOwnDecision, standsInFor } from "./routing";
+import {
+	type CallerFacts,
+	callerFacts,
+	createCallerScope,
+	isOwnDecision,
+	standsInFor,
+} from "./routing";
 
 const timeline = sql<TimelineEntry[]>`(
 	select json_agg(json_build_object(
@@ -23,30 +29,33 @@ const timeline = sql<TimelineEntry[]>`(
 	) order by e.id)
 	from request_events e where e.request_id = r.id)`.as("timeline");
 
-const selectRequest = statement((db, slots: Slots<CallerFacts & { id: string }>) =>
-	selectRequests(db)
-		.leftJoin("departments as d", "d.id", "r.departmentId")
-		.leftJoin("departmentApprovers as approver", (join) =>
-			join
-				.onRef("approver.departmentId", "=", "r.departmentId")
-				.onRef("approver.id", "!=", "r.requesterId"),
-		)
-		.select([
-			"d.name as departmentName",
-			"approver.id as approverId",
-			"approver.name as approverName",
-		])
-		.select([
-			timeline,
-			isOwnDecision(db, slots).as("isOwnDecision"),
-			standsInFor(slots).as("standsInFor"),
-		])
-		.where("r.id", "=", slots.id),
+const selectRequest = defineStatementVariants(
+	({ db }, slots: Slots<CallerFacts & { id: string }>, roles: Role[]) => {
+		const caller = createCallerScope(db, roles, slots);
+		return selectRequests(db)
+			.leftJoin("departments as d", "d.id", "r.departmentId")
+			.leftJoin("departmentApprovers as approver", (join) =>
+				join
+					.onRef("approver.departmentId", "=", "r.departmentId")
+					.onRef("approver.id", "!=", "r.requesterId"),
+			)
+			.select([
+				"d.name as departmentName",
+				"approver.id as approverId",
+				"approver.name as approverName",
+			])
+			.select([
+				timeline,
+				isOwnDecision(caller).as("isOwnDecision"),
+				standsInFor(caller).as("standsInFor"),
+			])
+			.where("r.id", "=", slots.id);
+	},
 );
 
 /** A request with the caller's parts in it. It is theirs to see if they have one, or once had. */
 export async function readRequest(context: MemberContext, id: string) {
-	const [row] = await selectRequest(context.db, { ...callerFacts(context), id });
+	const [row] = await selectRequest(context, { ...callerFacts(context), id }, context.actor.roles);
 	const request = found(row, "request");
 	const parties = await partiesOf(context, request);
 	const tookPart = request.timeline.some((entry) => entry.actorId === context.actor.id);

@@ -1,5 +1,5 @@
 import { actsAs, type ResponseOf, type Role, type Routes } from "@purser/contract";
-import { type Expression, sql } from "kysely";
+import { type Expression, type RawBuilder, sql } from "kysely";
 
 import {
 	type MemberContext,
@@ -20,41 +20,21 @@ const approverOfRequest = sql`
 const standInsOn = (day: string | Expression<string>) => sql`
 	from able_stand_ins s where ${day} between s.first_day and s.last_day`;
 
-/** All that routing needs to know of the caller. */
+/** The caller's values in a cached statement. */
 export const callerFacts = (context: MemberContext) => ({
 	callerId: context.actor.id,
 	today: todayIn(context),
-	isApprover: actsAs(context.actor, "approver"),
-	isAdmin: actsAs(context.actor, "admin"),
 });
 export type CallerFacts = ReturnType<typeof callerFacts>;
 
 /**
- * Whether the decision on `requests as r` is the caller's own: as its department's approver, or as
- * an admin when it has none. It falls to the requester only when nobody else can take it.
+ * The caller, as the conditions of a cached statement see them. Roles are fixed when the SQL is
+ * built, so that PostgreSQL keeps one plan without the parts that can't apply.
  */
-export const isOwnDecision = (db: OrgDb, { callerId, isApprover, isAdmin }: Slots<CallerFacts>) =>
-	sql<boolean>`(
-		(${isApprover} and r.requester_id <> ${callerId} and r.department_id = any (
-			array(select department_id from department_approvers where id = ${callerId})))
-		or (${isAdmin} and not exists (select ${approverOfRequest})
-			and (r.requester_id <> ${callerId} or not exists ${otherAdmins(db, callerId)})))`;
-
-/** The id of the member in whose place the caller would decide `requests as r` today, or null. */
-export function standsInFor({ callerId, isApprover, today }: Slots<CallerFacts>) {
-	const covered = sql`${standInsOn(today)} and s.id = ${callerId}`;
-	// The outer test doesn't depend on the request, so most callers pay for it once per list.
-	return sql<string | null>`case when ${isApprover} and exists (select ${covered}) then (
-		select s.member_id ${covered} and r.requester_id not in (s.id, s.member_id)
-			and coalesce((select a.id = s.member_id ${approverOfRequest}), s.for_admin)
-		limit 1) end`;
-}
-
-/** The caller, as the conditions of a cached statement see them: roles are fixed, the rest are slots. */
 export interface CallerScope {
 	db: OrgDb;
-	actor: { id: ValueOrSlot<string>; roles: readonly Role[] };
-	today: ValueOrSlot<string>;
+	actor: { id: RawBuilder<string>; roles: readonly Role[] };
+	today: RawBuilder<string>;
 }
 
 export const createCallerScope = (
@@ -63,17 +43,32 @@ export const createCallerScope = (
 	{ callerId, today }: Slots<CallerFacts>,
 ): CallerScope => ({ db, actor: { id: callerId, roles }, today });
 
-export function isRoutedTo({ db, actor, today }: CallerScope) {
+/**
+ * Whether the decision on `requests as r` is the caller's own: as its department's approver, or as
+ * an admin when it has none. It falls to the requester only when nobody else can take it.
+ */
+export function isOwnDecision({ db, actor }: CallerScope) {
 	if (!actsAs(actor, "approver")) return sql<boolean>`false`;
-	// As literals, the roles let PostgreSQL plan a list without the parts that can't apply.
-	const caller = {
-		callerId: sql<string>`${actor.id}`,
-		today: sql<string>`${today}`,
-		isApprover: sql.lit(true),
-		isAdmin: sql.lit(actsAs(actor, "admin")),
-	};
-	return sql<boolean>`(${isOwnDecision(db, caller)} or ${standsInFor(caller)} is not null)`;
+	const asApprover = sql<boolean>`(r.requester_id <> ${actor.id} and r.department_id = any (
+		array(select department_id from department_approvers where id = ${actor.id})))`;
+	if (!actsAs(actor, "admin")) return asApprover;
+	return sql<boolean>`(${asApprover} or (not exists (select ${approverOfRequest})
+		and (r.requester_id <> ${actor.id} or not exists ${otherAdmins(db, actor.id)})))`;
 }
+
+/** The id of the member in whose place the caller would decide `requests as r` today, or null. */
+export function standsInFor({ actor, today }: CallerScope) {
+	if (!actsAs(actor, "approver")) return sql<string | null>`null::uuid`;
+	const covered = sql`${standInsOn(today)} and s.id = ${actor.id}`;
+	// The outer test doesn't depend on the request, so most callers pay for it once per list.
+	return sql<string | null>`case when exists (select ${covered}) then (
+		select s.member_id ${covered} and r.requester_id not in (s.id, s.member_id)
+			and coalesce((select a.id = s.member_id ${approverOfRequest}), s.for_admin)
+		limit 1) end`;
+}
+
+export const isRoutedTo = (caller: CallerScope) =>
+	sql<boolean>`(${isOwnDecision(caller)} or ${standsInFor(caller)} is not null)`;
 
 /** The ids of everyone in whose To do list a request waits for its decision. */
 export const selectDeciders = (
