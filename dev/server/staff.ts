@@ -11,7 +11,7 @@ export interface Site {
 	mailbox: Mailbox;
 }
 
-type Visitor = Caller & { address: string; tokens: () => Tokens };
+type Visitor = Caller & { address: string; tokens: () => Tokens; renewTokens: () => Promise<void> };
 
 /** A signed-in member, who calls the API as the app would. */
 export type Person = Visitor & { id: string; name: string };
@@ -43,7 +43,7 @@ export async function signIn(site: Site, address = newAddress()): Promise<Visito
 		if (tokens === used) await (renewal ??= renew().finally(() => (renewal = undefined)));
 		return send(site.apiUrl, route, input, tokens.accessToken);
 	});
-	return { ...caller, address, tokens: () => tokens };
+	return { ...caller, address, tokens: () => tokens, renewTokens: renew };
 }
 
 export interface Hire {
