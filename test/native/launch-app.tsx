@@ -6,14 +6,7 @@ import { Pending } from "@purser/mobile/src/components/feedback/skeleton.compone
 import { phoneServices } from "@purser/mobile/src/services/phone-services";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 // The default entry would unmount the app after each test.
-import {
-	act,
-	configure,
-	fireEvent,
-	render,
-	screen,
-	waitFor,
-} from "@testing-library/react-native/pure";
+import { act, configure, fireEvent, render, screen } from "@testing-library/react-native/pure";
 import { Linking } from "react-native";
 
 const timeoutMs = 20_000;
