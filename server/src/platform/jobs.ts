@@ -54,11 +54,10 @@ export function createJobs(system: System, pgPool: pg.Pool, log: FastifyBaseLogg
 		drain: () => runOnce(options),
 		async start() {
 			process.on("unhandledRejection", handleUnhandledRejection);
+			// No `completeJobBatchDelay`: with it, one failed batch stops the runner permanently.
 			runner = await run({
 				...options,
 				concurrency: workerCount,
-				// Records finished jobs in batches, which saves a commit per mail.
-				preset: { worker: { completeJobBatchDelay: 50 } },
 				crontab: "* * * * * sweep ?max=1&priority=-1",
 			});
 		},
