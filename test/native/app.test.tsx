@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { en } from "@purser/mobile/src/locales/en";
 import { Row } from "@purser/mobile/src/components/basics/row.component";
 import { phoneServices } from "@purser/mobile/src/services/phone-services";
@@ -39,19 +41,22 @@ test("with a phone's own services, someone signs in and fills a cart", async () 
 	await screen.findByText("Approver for Assembly");
 });
 
-test("adding to the cart re-renders only that item's row", async () => {
+/** FlashList renders the rows outside the viewport after its first frame. */
+async function waitUntilRowsIdle() {
+	do {
+		Row.mockClear();
+		await setTimeout(300);
+	} while (Row.mock.calls.length > 0);
+}
+
+test("adding to the cart renders only that item's row", async () => {
 	await launchApp("mei");
 	await openDeepLink("supplies");
-	const getRenderedTitles = () => Row.mock.calls.map(([{ title }]) => title);
-	// FlashList may still mount further rows, which are not re-renders.
-	const mountedTitles = new Set(getRenderedTitles());
-	Row.mockClear();
+	await waitUntilRowsIdle();
 
 	await pressButton("Add A4 paper, 80 g");
 	await screen.findByText("Review request · 1 item");
-	expect(getRenderedTitles().filter((title) => mountedTitles.has(title))).toEqual([
-		"A4 paper, 80 g",
-	]);
+	expect(Row.mock.calls.map(([{ title }]) => title)).toEqual(["A4 paper, 80 g"]);
 });
 
 test("a screen that crashes offers Back, which returns to a working app", async () => {
