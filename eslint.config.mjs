@@ -47,7 +47,7 @@ const hermesRules = {
 };
 
 export default defineConfig(
-	globalIgnores(["**/dist", "**/.expo", "screens", "test-results"]),
+	globalIgnores(["**/dist", "**/.expo", ".cache", "screens", "test-results"]),
 	expo,
 	{
 		rules: {

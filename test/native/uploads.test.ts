@@ -5,8 +5,8 @@ import { Networking } from "react-native";
 
 // The stack of a phone, down to the native module: axios's browser build on React Native's globals.
 jest.mock("axios", () => {
-	globalThis.FormData = require("react-native/Libraries/Network/FormData").default;
-	globalThis.XMLHttpRequest = require("react-native/Libraries/Network/XMLHttpRequest").default;
+	globalThis.FormData = require("react-native/Libraries/Network/FormData.js").default;
+	globalThis.XMLHttpRequest = require("react-native/Libraries/Network/XMLHttpRequest.js").default;
 	return jest.requireActual("axios/dist/browser/axios.cjs");
 });
 

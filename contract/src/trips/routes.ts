@@ -8,7 +8,10 @@ import { pointsPerBatch, privateTrip, tripSummary } from "./trip";
 const forDrivers = { access: "member", module: "trips" } as const;
 
 /** A phone's clock may be far off, but no further than this. */
-const startInput = instantInput.refine((at) => at >= "1970" && at < "3000", "No clock shows this year.");
+const startInput = instantInput.refine(
+	(at) => at >= "1970" && at < "3000",
+	"No clock shows this year.",
+);
 
 export const tripRoutes = {
 	...claimRoutes,

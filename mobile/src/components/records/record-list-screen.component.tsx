@@ -1,7 +1,7 @@
 import type { AddressOf } from "@purser/contract";
 import type { PropsWithChildren } from "react";
 
-import { type ListQuery, type Read, useList } from "../../store/queries";
+import { type Read, useList } from "../../store/queries";
 import { useSearch } from "../forms/search-field.component";
 import { ListScreen } from "../screens/list-screen.component";
 import type { PagedListProps } from "../screens/paged-list.component";
@@ -31,7 +31,7 @@ export function RecordListScreen<R extends Read>(
 	return (
 		<ListScreen
 			{...screen}
-			list={list as ListQuery<RecordOf<R>>}
+			list={list}
 			search={searchLabel && !nothingToSearch ? search : undefined}
 			headerButtons={[create && { icon: "plus", ...create }, ...headerButtons]}
 			empty={{ ...empty, buttons: [create, ...(empty.buttons ?? [])] }}

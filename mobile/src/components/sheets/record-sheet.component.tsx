@@ -2,7 +2,7 @@ import type { AddressOf } from "@purser/contract";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
 
-import { type ItemOf, type ListQuery, type Read, useList } from "../../store/queries";
+import { type ItemOf, type Read, useList } from "../../store/queries";
 import { Row } from "../basics/row.component";
 import type { EmptyStateProps } from "../feedback/empty-state.component";
 import { useSearch } from "../forms/search-field.component";
@@ -43,8 +43,8 @@ export function RecordSheet<R extends Read>({
 	const list = useList<Read>(source.route, { params, query: { ...query, q: search.q } } as never);
 	return (
 		<Sheet {...sheet} tall>
-			<PagedList
-				list={list as ListQuery<RecordOf<R>>}
+			<PagedList<RecordOf<R>>
+				list={list}
 				search={search}
 				renderItem={(record) => (
 					<Row

@@ -48,7 +48,7 @@ export function ExportChoices<R extends ExportRoute>({
 			await documents.share({
 				name: `${name}-${localDay(new Date())}.${format}`,
 				type: sheetTypes[format],
-				bytes: (await client.call(route, input)) as ArrayBuffer,
+				bytes: await client.call(route, input),
 			});
 			onShared?.();
 		} catch (error) {

@@ -1,4 +1,10 @@
-import { openActions, type RequestDetail, type TimelineEntry, workflows } from "@purser/contract";
+import {
+	openActions,
+	type RequestDetail,
+	type Role,
+	type TimelineEntry,
+	workflows,
+} from "@purser/contract";
 import { sql } from "kysely";
 
 import {

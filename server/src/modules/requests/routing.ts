@@ -1,5 +1,5 @@
 import { actsAs, type ResponseOf, type Role, type Routes } from "@purser/contract";
-import { type Expression, type RawBuilder, sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
 import {
 	type MemberContext,
@@ -33,8 +33,8 @@ export type CallerFacts = ReturnType<typeof callerFacts>;
  */
 export interface CallerScope {
 	db: OrgDb;
-	actor: { id: RawBuilder<string>; roles: readonly Role[] };
-	today: RawBuilder<string>;
+	actor: { id: ValueOrSlot<string>; roles: readonly Role[] };
+	today: ValueOrSlot<string>;
 }
 
 export const createCallerScope = (
