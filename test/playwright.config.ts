@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 import { chromiumOptions } from "@purser/dev/server/chromium";
 
@@ -7,7 +9,8 @@ export default defineConfig({
 	outputDir: "../test-results",
 	reporter: "list",
 	forbidOnly: true,
-	workers: 2,
+	// Each worker has a server of its own, and PostgreSQL allows 100 connections.
+	workers: Math.min(4, Math.max(2, availableParallelism())),
 	timeout: 120_000,
 	// Longer than one poll, which is how a screen hears of someone else's change.
 	expect: { timeout: 15_000 },

@@ -39,6 +39,7 @@ export async function createThrowawayDatabase() {
 	const name = `purser_test_${randomBytes(6).toString("hex")}`;
 	await createDatabase(name);
 	return {
+		name,
 		url: urlOfDatabase(name),
 		drop: async () => {
 			await onServer(`drop database ${name}`);
