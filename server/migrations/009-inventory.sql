@@ -59,14 +59,20 @@ select * from supply_use_totals
 union all
 select share.* from untotalled_supply_use noted, shares_of(noted) share;
 
-create procedure total_supply_use() language sql set work_mem = '64MB' as $$
-	with taken as (delete from untotalled_supply_use noted returning noted)
-	insert into supply_use_totals as total
-	select org_id, scope_id, grouped_by, month, subject_id, sum(qty), sum(cost), sum(unpriced_qty)
-	from taken, shares_of(noted)
-	group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
-	on conflict (org_id, scope_id, grouped_by, month, subject_id) do update set
-		qty = total.qty + excluded.qty,
-		cost = total.cost + excluded.cost,
-		unpriced_qty = total.unpriced_qty + excluded.unpriced_qty
+-- Moves up to batch_size rows (all, if it is null) into the totals, and returns their count.
+create function total_supply_use(batch_size int) returns bigint language sql set work_mem = '64MB' as $$
+	with taken as (
+		delete from untotalled_supply_use noted
+		where ctid = any (array(select ctid from untotalled_supply_use limit batch_size))
+		returning noted),
+	totalled as (
+		insert into supply_use_totals as total
+		select org_id, scope_id, grouped_by, month, subject_id, sum(qty), sum(cost), sum(unpriced_qty)
+		from taken, shares_of(noted)
+		group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
+		on conflict (org_id, scope_id, grouped_by, month, subject_id) do update set
+			qty = total.qty + excluded.qty,
+			cost = total.cost + excluded.cost,
+			unpriced_qty = total.unpriced_qty + excluded.unpriced_qty)
+	select count(*) from taken
 $$;

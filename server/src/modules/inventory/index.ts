@@ -9,9 +9,18 @@ import { getInventoryHome, lowStockHandlers } from "./low-stock";
 import { reportExportHandler } from "./report-export";
 import { reportHandlers } from "./reports";
 
+/** Small enough that a backlog never reaches the statement timeout. */
+const sweepBatchSize = 10_000;
+
 /** Moves recent use into the monthly totals. Reports give the same figures before and after. */
 async function sweepSupplyUse({ ownerDb }: System): Promise<void> {
-	await sql`call total_supply_use()`.execute(ownerDb);
+	const totalBatch = ownerDb.selectNoFrom(
+		sql<number>`total_supply_use(${sweepBatchSize})`.as("rowCount"),
+	);
+	let rowCount = sweepBatchSize;
+	while (rowCount === sweepBatchSize) {
+		rowCount = (await totalBatch.executeTakeFirstOrThrow()).rowCount;
+	}
 }
 
 export const inventoryModule: ServerModule = {
