@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import Svg, { G, Path, Text } from "react-native-svg";
+import Svg, { G, Path, Rect, Text } from "react-native-svg";
 
 import { fonts, useColors } from "../../app/app-theme";
 import { formatNumber } from "../../locales/format";
 import type { MapProps } from "../../services/maps/maps";
-import { labelFontSize, placeLabels } from "./labels";
+import { labelFontSize, labelHeight, placeLabels } from "./labels";
 import type { Mark } from "./marks";
 import { pathOf, pointOf, scaleBarOf, type Size, type Viewport } from "./viewport";
 
@@ -54,11 +54,16 @@ export function MapDrawing({ size, viewport, marks, trace = [], gaps = [] }: Map
 						<Path d={pathOf(viewport, gaps)} strokeWidth={3} strokeDasharray="4 8" />
 						<Path d={pathOf(viewport, trace)} strokeWidth={5} />
 					</G>
-					{placeLabels(viewport, marks).map(({ key, kind, text, x, y }) => (
+					{placeLabels(viewport, marks).map(({ key, kind, text, x, y, width }) => (
 						<G key={key} textAnchor="middle">
-							<Text x={x} y={y + 4} stroke={colors.muted} strokeWidth={4}>
-								{text}
-							</Text>
+							<Rect
+								x={x - width / 2}
+								y={y - labelHeight / 2}
+								width={width}
+								height={labelHeight}
+								rx={labelHeight / 2}
+								fill={colors.card}
+							/>
 							<Text x={x} y={y + 4} fill={kind === "stop" ? colors.text : colors.hint}>
 								{text}
 							</Text>

@@ -43,7 +43,7 @@ export const spreadsheets = {
 	},
 	row: "Row {{row}}",
 	outcome: { error: "Problem", created: "New", updated: "Changed", unchanged: "Same" },
-	counted: { error: "Problems", created: "New", updated: "Changed", unchanged: "Same" },
+	counted: { error: "To fix", created: "New", updated: "Changed", unchanged: "Same" },
 	problems_one: "1 row has a problem",
 	problems_other: "{{count, number}} rows have problems",
 	problemsHint:
