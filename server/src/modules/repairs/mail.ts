@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { OrgContext } from "../../platform";
 import { notify } from "../notifications";
-import { decidersOf, type RequestRecord } from "../requests";
+import { selectCurrentDeciders, type RequestRecord } from "../requests";
 import { techniciansOf } from "./parties";
 import { readRepair } from "./records";
 
@@ -26,7 +26,7 @@ export const askApproversToAccept = (context: OrgContext, request: RequestRecord
 	notify(context, {
 		topic: "needsYou",
 		to: sql`(select approved_by from repairs where request_id = ${request.id}
-			union ${decidersOf(context, request)})`,
+			union ${selectCurrentDeciders(context, request)})`,
 		subject: `${request.number} has a quote for you to accept`,
 		text: `${request.title}\n\nThe organisation would pay ${total}.`,
 	});

@@ -20,10 +20,10 @@ import { selectRequests } from "./lists";
 import { partiesOf } from "./parties";
 import {
 	type CallerFacts,
-	callerFacts,
+	getCallerFacts,
 	createCallerScope,
 	isOwnDecision,
-	standsInFor,
+	selectAbsentApproverId,
 } from "./routing";
 
 const timeline = sql<TimelineEntry[]>`(
@@ -53,7 +53,7 @@ const selectRequest = defineStatementVariants(
 			.select([
 				timeline,
 				isOwnDecision(caller).as("isOwnDecision"),
-				standsInFor(caller).as("standsInFor"),
+				selectAbsentApproverId(caller).as("standsInFor"),
 			])
 			.where("r.id", "=", slots.id);
 	},
@@ -61,7 +61,11 @@ const selectRequest = defineStatementVariants(
 
 /** A request with the caller's parts in it. It is theirs to see if they have one, or once had. */
 export async function readRequest(context: MemberContext, id: string) {
-	const [row] = await selectRequest(context, { ...callerFacts(context), id }, context.actor.roles);
+	const [row] = await selectRequest(
+		context,
+		{ ...getCallerFacts(context), id },
+		context.actor.roles,
+	);
 	const request = found(row, "request");
 	const parties = await partiesOf(context, request);
 	const tookPart = request.timeline.some((entry) => entry.actorId === context.actor.id);

@@ -12,7 +12,7 @@ import { followWithStep, takeStep } from "./workflow";
 export type { RequestKind, RequestRecord } from "./kind";
 export { selectRequests } from "./lists";
 export { readRequest, requestDetail } from "./detail";
-export { type CallerScope, decidersOf, isRoutedTo } from "./routing";
+export { type CallerScope, selectCurrentDeciders, isRoutedTo } from "./routing";
 export { followWithStep, lockRequest, submitRequest, takeStep } from "./workflow";
 
 const stepRoutes = Object.values(routes).filter((route): route is StepRoute => "action" in route);

@@ -22,8 +22,8 @@ import {
 	toPage,
 } from "../../platform";
 import { registeredKinds } from "./kind";
-import { partyCondition } from "./parties";
-import { type CallerFacts, callerFacts, type CallerScope, createCallerScope } from "./routing";
+import { buildPartyCondition } from "./parties";
+import { type CallerFacts, getCallerFacts, type CallerScope, createCallerScope } from "./routing";
 
 export const selectRequests = (db: OrgDb) =>
 	db
@@ -32,7 +32,7 @@ export const selectRequests = (db: OrgDb) =>
 		.select(["r.id", "r.kind", "r.number", "r.status", "r.title", "r.partCount", "r.startsAt"])
 		.select(["r.createdAt", "r.departmentId", "r.requesterId", "requester.name as requesterName"]);
 
-const anyOf = (conditions: Expression<SqlBool>[]) =>
+const joinWithOr = (conditions: Expression<SqlBool>[]) =>
 	sql<boolean>`(${sql.join([sql`false`, ...conditions.map((each) => sql`(${each})`)], sql` or `)})`;
 
 /** The parts of a caller that change the SQL text of their lists. */
@@ -58,21 +58,21 @@ function isTodo(caller: CallerScope, kinds: Kinds) {
 			.map(
 				(step) => sql<boolean>`r.kind = ${sql.lit(kind.name)}
 					and r.status in (${sql.join(step.from.map((status) => sql.lit(status)))})
-					and ${anyOf(step.by.map((party) => partyCondition(caller, kind, party)))}`,
+					and ${joinWithOr(step.by.map((party) => buildPartyCondition(caller, kind, party)))}`,
 			),
 	);
-	return sql<boolean>`r.waiting and ${anyOf(openSteps)}`;
+	return sql<boolean>`r.waiting and ${joinWithOr(openSteps)}`;
 }
 
 function isMine(caller: CallerScope, kinds: Kinds) {
 	const shared = kinds.flatMap((kind) =>
 		(workflows[kind.name].sharedWith ?? []).map(
 			(party) =>
-				sql<boolean>`r.kind = ${sql.lit(kind.name)} and (${partyCondition(caller, kind, party)})`,
+				sql<boolean>`r.kind = ${sql.lit(kind.name)} and (${buildPartyCondition(caller, kind, party)})`,
 		),
 	);
 	return sql<boolean>`r.kind = any (${kinds.map((kind) => kind.name)})
-		and ${anyOf([sql`r.requester_id = ${caller.actor.id}`, ...shared])}`;
+		and ${joinWithOr([sql`r.requester_id = ${caller.actor.id}`, ...shared])}`;
 }
 
 interface ListVariant extends CallerVariant {
@@ -99,7 +99,7 @@ const selectRequestPage = defineStatementVariants(
 			.where(variant.view === "todo" ? isTodo(caller, kinds) : isMine(caller, kinds))
 			.where((eb) => eb.and({ "r.kind": variant.kind, "r.status": variant.status }))
 			.where(
-				anyOf([
+				joinWithOr([
 					matchesSearch("r.search", searchText),
 					matchesSearch("requester.search", searchText),
 				]),
@@ -117,7 +117,7 @@ export async function listRequests(context: MemberContext, query: QueryOf<Routes
 	const [afterCreatedAt, afterId] = readCursor(cursor) ?? ["", ""];
 	const rows = await selectRequestPage(
 		context,
-		{ ...callerFacts(context), searchText, afterCreatedAt, afterId, rowLimit: limit + 1 },
+		{ ...getCallerFacts(context), searchText, afterCreatedAt, afterId, rowLimit: limit + 1 },
 		{
 			...getCallerVariant(context),
 			view,
@@ -147,7 +147,7 @@ const selectRequestCounts = defineStatementVariants(
 export async function countRequests(context: MemberContext): Promise<Home> {
 	const [counts = {}] = await selectRequestCounts(
 		context,
-		callerFacts(context),
+		getCallerFacts(context),
 		getCallerVariant(context),
 	);
 	return counts;

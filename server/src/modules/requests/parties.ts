@@ -12,7 +12,7 @@ import { defineStatementVariants, type MemberContext, type Slots } from "../../p
 import { kindNamed, type RequestKind, type RequestRecord } from "./kind";
 import {
 	type CallerFacts,
-	callerFacts,
+	getCallerFacts,
 	type CallerScope,
 	createCallerScope,
 	isRoutedTo,
@@ -21,7 +21,7 @@ import {
 export const isRole = (party: Party): party is Role => roles.includes(party as Role);
 
 /** For lists: a condition on `requests as r` that holds where the caller is this party. */
-export function partyCondition(
+export function buildPartyCondition(
 	caller: CallerScope,
 	kind: Pick<RequestKind, "name" | "parties">,
 	party: Party,
@@ -64,7 +64,7 @@ export async function partiesOf(
 	if (kindNamed(context, request.kind).parties) {
 		const [kindAnswers] = await selectKindParties(
 			context,
-			{ ...callerFacts(context), id: request.id },
+			{ ...getCallerFacts(context), id: request.id },
 			{ kind: request.kind, roles: actor.roles },
 		);
 		Object.assign(answers, kindAnswers);

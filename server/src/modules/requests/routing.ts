@@ -21,11 +21,11 @@ const standInsOn = (day: string | Expression<string>) => sql`
 	from able_stand_ins s where ${day} between s.first_day and s.last_day`;
 
 /** The caller's values in a cached statement. */
-export const callerFacts = (context: MemberContext) => ({
+export const getCallerFacts = (context: MemberContext) => ({
 	callerId: context.actor.id,
 	today: todayIn(context),
 });
-export type CallerFacts = ReturnType<typeof callerFacts>;
+export type CallerFacts = ReturnType<typeof getCallerFacts>;
 
 /**
  * The caller, as the conditions of a cached statement see them. Roles are fixed when the SQL is
@@ -57,7 +57,7 @@ export function isOwnDecision({ db, actor }: CallerScope) {
 }
 
 /** The id of the member in whose place the caller would decide `requests as r` today, or null. */
-export function standsInFor({ actor, today }: CallerScope) {
+export function selectAbsentApproverId({ actor, today }: CallerScope) {
 	if (!actsAs(actor, "approver")) return sql<string | null>`null::uuid`;
 	const covered = sql`${standInsOn(today)} and s.id = ${actor.id}`;
 	// The outer test doesn't depend on the request, so most callers pay for it once per list.
@@ -68,7 +68,7 @@ export function standsInFor({ actor, today }: CallerScope) {
 }
 
 export const isRoutedTo = (caller: CallerScope) =>
-	sql<boolean>`(${isOwnDecision(caller)} or ${standsInFor(caller)} is not null)`;
+	sql<boolean>`(${isOwnDecision(caller)} or ${selectAbsentApproverId(caller)} is not null)`;
 
 /** The ids of everyone in whose To do list a request waits for its decision. */
 export const selectDeciders = (
@@ -84,8 +84,10 @@ export const selectDeciders = (
 	select id from own
 	union select s.id ${standInsOn(today)} and s.member_id in (select id from own))`;
 
-export const decidersOf = (context: OrgContext, request: { id: string; requesterId: string }) =>
-	selectDeciders(context.db, request, todayIn(context));
+export const selectCurrentDeciders = (
+	context: OrgContext,
+	request: { id: string; requesterId: string },
+) => selectDeciders(context.db, request, todayIn(context));
 
 export async function whoDecides(
 	context: MemberContext,

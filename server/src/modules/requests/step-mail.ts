@@ -79,7 +79,7 @@ const enqueueStepMail = defineStatementVariants(
 );
 
 /** Tells the requester what happened, and those whose turn it now is that it is. */
-export async function mailAbout(
+export async function notifyOfStep(
 	context: OrgContext,
 	request: Request,
 	event: Event,

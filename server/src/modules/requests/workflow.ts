@@ -23,7 +23,7 @@ import {
 import { readRequest, requestDetail } from "./detail";
 import { kindNamed, registeredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
-import { mailAbout } from "./step-mail";
+import { notifyOfStep } from "./step-mail";
 
 interface NewRequest<Kind> {
 	kind: Kind;
@@ -85,7 +85,7 @@ export async function submitRequest<Kind extends RequestKindName>(
 	});
 	const { id, number } = found(inserted, "request");
 	await saveOwnFields(id);
-	await mailAbout(
+	await notifyOfStep(
 		context,
 		{ ...request, id, number, requesterId: actor.id, requesterName: actor.name },
 		{ action: "submit", from: null, to: "submitted", note: null },
@@ -160,7 +160,7 @@ async function applyStep(
 	};
 	await Promise.all([
 		recordStep(db, stepValues),
-		mailAbout(context, request, { action: step.action, from: request.status, to: status, note }),
+		notifyOfStep(context, request, { action: step.action, from: request.status, to: status, note }),
 	]);
 }
 
