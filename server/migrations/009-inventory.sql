@@ -25,6 +25,11 @@ end $$;
 create trigger note_supply_use after insert on stock_movements referencing new table as added
 execute function note_supply_use();
 
+-- A cost as a whole number, for ranking only. Sums of it are faster than sums of numeric, and
+-- don't depend on the order of the rows.
+create function to_cost_key(cost numeric) returns float8 language sql immutable parallel safe
+return round(cost * 10000);
+
 create table supply_use_totals (
 	org_id uuid not null default current_org(),
 	-- A department, or the organisation itself for all of its use.
@@ -36,6 +41,7 @@ create table supply_use_totals (
 	qty bigint not null,
 	cost numeric not null,
 	unpriced_qty bigint not null,
+	cost_key float8 generated always as (to_cost_key(cost)) stored,
 	primary key (org_id, scope_id, grouped_by, month, subject_id)
 ) with (fillfactor = 90);
 call isolate('supply_use_totals');
@@ -47,7 +53,8 @@ language sql immutable parallel safe as $$
 		coalesce(subject_id, '00000000-0000-0000-0000-000000000000'),
 		noted.qty::bigint,
 		coalesce(noted.qty * noted.unit_cost, 0),
-		case when noted.unit_cost is null then noted.qty else 0 end::bigint
+		case when noted.unit_cost is null then noted.qty else 0 end::bigint,
+		to_cost_key(coalesce(noted.qty * noted.unit_cost, 0))
 	from (values (noted.org_id), (noted.department_id)) scope (scope_id),
 		(values ('department', noted.department_id), ('item', noted.item_id), ('person', noted.recipient_id))
 			subject (grouped_by, subject_id)

@@ -17,7 +17,9 @@ function periodOf(call: ReportCall) {
 	if (monthsAfter(from, maxSupplyReportMonths) <= to) {
 		throw invalid({ to: `A report covers at most ${maxSupplyReportMonths} months.` });
 	}
-	return { from, to };
+	const months = [];
+	for (let month = from; month <= to; month = monthsAfter(month, 1)) months.push(month);
+	return { from, to, months };
 }
 
 /** The months and departments that a report covers: for an approver, only their own. */
@@ -46,8 +48,7 @@ export async function scopeOf(call: ReportCall) {
 	const use = db
 		.selectFrom("supplyUse")
 		.where(sql<boolean>`scope_id = any (${scopeIds})`)
-		.where("month", ">=", `${period.from}-01`)
-		.where("month", "<=", `${period.to}-01`);
+		.where(sql<boolean>`month = any (${period.months.map((month) => `${month}-01`)})`);
 	return { ...period, ownDepartments, use };
 }
 

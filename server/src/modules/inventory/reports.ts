@@ -1,7 +1,6 @@
 import {
 	inCurrency,
 	monthOf,
-	monthsAfter,
 	routes,
 	sumMoney,
 	type SupplyReport,
@@ -52,10 +51,10 @@ export async function reportByMonth(
 			},
 			currency,
 		);
-	const months = [];
-	for (let month = scope.from; month <= scope.to; month = monthsAfter(month, 1)) {
-		months.push({ month, ...sumOf(rows.filter((row) => monthOf(row.month) === month)) });
-	}
+	const months = scope.months.map((month) => ({
+		month,
+		...sumOf(rows.filter((row) => monthOf(row.month) === month)),
+	}));
 	return { ...scope, months, total: sumOf(rows) };
 }
 
@@ -71,6 +70,21 @@ export const selectUseBy = ({ db }: OrgContext, { use }: ReportScope, by: Supply
 				.as("used"),
 		)
 		.select(["id", "qty", "cost", "unpricedQty"]);
+
+/** The ids of `selectUseBy` in the same order, without the cost of exact sums for every subject. */
+const selectRanking = ({ db }: OrgContext, { use }: ReportScope, by: SupplyUseGrouping) =>
+	db
+		.selectFrom(
+			use
+				.where("groupedBy", "=", by)
+				.select(["subjectId as id", sql`array[sum(cost_key), sum(qty::float8)]`.as("rank")])
+				.groupBy("subjectId")
+				.having(
+					sql<boolean>`(sum(qty::float8), sum(cost_key), sum(unpriced_qty::float8)) <> (0, 0, 0)`,
+				)
+				.as("ranked"),
+		)
+		.select("id");
 
 const subjects = {
 	department: sql`select id, name from departments`,
@@ -98,8 +112,17 @@ export const reportHandlers = [
 
 	handle(routes.listSupplyUse, async (call) => {
 		const { by } = call.query;
-		const used = selectUseBy(call, await scopeOf(call), by);
-		const page = await paginate(used, call.query, ["rank", "id"], "desc");
-		return { ...page, items: await withNames(call, by, page.items) };
+		const scope = await scopeOf(call);
+		const page = await paginate(selectRanking(call, scope, by), call.query, ["rank", "id"], "desc");
+		const pageIds = page.items.map(({ id }) => id);
+		const pageScope = {
+			...scope,
+			use: scope.use.where(sql<boolean>`subject_id = any (${pageIds})`),
+		};
+		const rows = await selectUseBy(call, pageScope, by)
+			.orderBy("rank", "desc")
+			.orderBy("id", "desc")
+			.execute();
+		return { ...page, items: await withNames(call, by, rows) };
 	}),
 ];
