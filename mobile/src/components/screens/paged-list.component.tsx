@@ -10,6 +10,7 @@ import { cardSurface, Divider } from "../basics/card.component";
 import { EmptyState, type EmptyStateProps } from "../feedback/empty-state.component";
 import { Pending } from "../feedback/skeleton.component";
 import { type Search, SearchField } from "../forms/search-field.component";
+import { ItemCountContext, ListCell } from "./list-cell.component";
 import { usePullToRefresh } from "./use-pull-to-refresh";
 
 export interface PagedListProps<Item> {
@@ -59,7 +60,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 	);
 
 	return (
-		<>
+		<ItemCountContext value={itemCount ?? 0}>
 			{search && (
 				<View style={[styles.column, styles.search]}>
 					<SearchField search={search} />
@@ -82,6 +83,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 					tabIndex={0}
 					data={items}
 					renderItem={renderCell}
+					CellRendererComponent={ListCell}
 					keyExtractor={keyOf}
 					keyboardShouldPersistTaps="handled"
 					refreshControl={refreshControl}
@@ -111,7 +113,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 					}
 				/>
 			)}
-		</>
+		</ItemCountContext>
 	);
 }
 
