@@ -42,7 +42,7 @@ export async function startDevServer(
 		founder: Hire = { name: "Alex Morgan" },
 	) {
 		const input = { name: "Harbour Works", timeZone: "Europe/London", currency: "EUR", ...details };
-		const { id, inviteCode } = await createOrg(server.system.ownerDb, clock.now(), input);
+		const { id, inviteCode } = await createOrg(server.system.runTransaction, clock.now(), input);
 		const admin = await joinWith(site, inviteCode, founder);
 		return { orgId: id, admin, hire: (newcomer: Hire) => hire(site, admin, newcomer) };
 	}

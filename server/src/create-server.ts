@@ -24,7 +24,7 @@ import type { Clock, Messenger, System } from "./platform";
 import { callTimeouts, createOwnerDb, createPool } from "./platform/database";
 import { startHeartbeat } from "./platform/heartbeat";
 import { serveModules } from "./platform/http/serve-modules";
-import { createJobs, type Jobs, workerCount } from "./platform/jobs";
+import { createJobs, type Jobs, queuePoolConfig } from "./platform/jobs";
 import { migrate } from "./platform/migrate";
 import { runPipelinedTransaction } from "./platform/pipelined-transaction";
 import { platformModule } from "./platform/platform-module";
@@ -95,7 +95,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
 		pipeline: true,
 		...callTimeouts,
 	});
-	const queuePool = createPool(databaseUrl, logDatabaseError, { stream, max: workerCount });
+	const queuePool = createPool(databaseUrl, logDatabaseError, { stream, ...queuePoolConfig });
 
 	const ownerDb = createOwnerDb(callPool);
 	const system: System = {

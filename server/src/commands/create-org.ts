@@ -19,8 +19,12 @@ const { timeZone: timeZoneName, ...otherOptions } = orgInput.shape;
 const options = parseOrExit(z.object({ ...otherOptions, "time-zone": timeZoneName }), values);
 const { name, currency, "time-zone": timeZone } = options;
 
-await withDatabase(async (ownerDb) => {
-	const { id, inviteCode } = await createOrg(ownerDb, new Date(), { name, timeZone, currency });
+await withDatabase(async (runTransaction) => {
+	const { id, inviteCode } = await createOrg(runTransaction, new Date(), {
+		name,
+		timeZone,
+		currency,
+	});
 	console.log(`Created ${name} with the id ${id}.`);
 	console.log("Its first admin signs in to the app and enters this invite, good once for 7 days:");
 	console.log(inviteCode);

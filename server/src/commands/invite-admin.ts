@@ -10,8 +10,8 @@ import { withDatabase } from "./with-database";
 const { values } = parseArgs({ options: { org: { type: "string" } }, strict: false });
 const { org } = parseOrExit(z.object({ org: id }), values);
 
-await withDatabase(async (ownerDb) => {
-	const code = await inviteAdmin(ownerDb, new Date(), org);
+await withDatabase(async (runTransaction) => {
+	const code = await inviteAdmin(runTransaction, new Date(), org);
 	console.log("A new admin signs in to the app and enters this invite, good once for 7 days:");
 	console.log(code);
 });

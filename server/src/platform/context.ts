@@ -18,7 +18,7 @@ export type Actor = Pick<Member, "id" | "name" | "roles" | "departmentId">;
 /** What code outside any organisation works with: public routes, jobs and sweeps. */
 export interface System {
 	ownerDb: OwnerDb;
-	/** Opens the transaction of an API call, as the owner. */
+	/** Opens a pipelined transaction, as the owner. */
 	runTransaction: RunTransaction;
 	clock: Clock;
 	secrets: Secrets;

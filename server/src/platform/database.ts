@@ -2,10 +2,12 @@ import {
 	CamelCasePlugin,
 	type ColumnType,
 	Kysely,
+	type PluginTransformResultArgs,
 	PostgresDialect,
 	type PostgresPool,
 } from "kysely";
 import pg from "pg";
+import { parse as parseArray } from "postgres-array";
 
 /** Read as ISO 8601 in UTC; written and compared as that or as a Date. */
 export type Instant = ColumnType<string, string | Date, string | Date>;
@@ -26,8 +28,13 @@ export interface Tables {
 /** Sees every organisation. Only for sign-in, invite look-up and timed sweeps. */
 export type OwnerDb = Kysely<Tables>;
 
+export interface Transaction extends Kysely<Tables> {
+	/** Queues the query before it returns, so queries run in the order of these calls. */
+	sendQuery: Connection["query"];
+}
+
 /** A transaction under the restricted role, inside one organisation. */
-export type OrgDb = Kysely<Tables> & { readonly isolated: true };
+export type OrgDb = Transaction & { readonly isolated: true };
 
 const { builtins } = pg.types;
 const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -35,6 +42,9 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.INT8, Number);
+// pg's own array parser is an older release of this one, which copies one character at a time.
+const arrayTypeIds = { text: 1009, uuid: 2951 };
+for (const typeId of Object.values(arrayTypeIds)) types.setTypeParser(typeId, parseArray);
 
 /** Limits how long one call can hold a pooled connection, or locks that other calls wait for. */
 export const callTimeouts = {
@@ -73,17 +83,32 @@ function getStatementName(text: string): string | undefined {
 	return statementNames.get(text);
 }
 
-/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
-export const sendQuery = (client: pg.PoolClient, text: string, values: unknown[] = []) =>
-	values.length > 0
-		? client.query({ name: getStatementName(text), text, values })
-		: client.query(text);
+/** Converts identifiers in SQL only. `sendQuery` converts column names, once per result. */
+class NameCasePlugin extends CamelCasePlugin {
+	override transformResult = ({ result }: PluginTransformResultArgs) => Promise.resolve(result);
+	toPropertyName = ({ name }: pg.FieldDef) => this.camelCase(name);
+}
 
 /** Shared, because it caches each name that it converts. */
-const camelCasePlugin = new CamelCasePlugin();
+const nameCasePlugin = new NameCasePlugin();
+
+function createRow(propertyNames: string[], values: unknown[]) {
+	const row: Record<string, unknown> = {};
+	propertyNames.forEach((name, index) => (row[name] = values[index]));
+	return row;
+}
+
+/** Names each statement, so that PostgreSQL parses and plans it once per connection. */
+export async function sendQuery(client: pg.PoolClient, text: string, values: unknown[]) {
+	const name = getStatementName(text);
+	const result = await client.query({ name, text, values, rowMode: "array" });
+	const propertyNames = result.fields.map(nameCasePlugin.toPropertyName);
+	const rows = result.rows.map((rowValues) => createRow(propertyNames, rowValues));
+	return { command: result.command, rowCount: result.rowCount, rows };
+}
 
 interface Connection {
-	query: (text: string, values?: unknown[]) => Promise<pg.QueryResult>;
+	query: (text: string, values: unknown[]) => ReturnType<typeof sendQuery>;
 	release: () => void;
 }
 
@@ -97,7 +122,7 @@ export const createDb = (connect: () => Promise<Connection>): OwnerDb =>
 				end: () => Promise.resolve(),
 			},
 		}),
-		plugins: [camelCasePlugin],
+		plugins: [nameCasePlugin],
 	});
 
 export const createOwnerDb = (pool: pg.Pool): OwnerDb =>

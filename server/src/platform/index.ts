@@ -5,6 +5,7 @@ export * from "./http/handler";
 export { inOrg, isolated } from "./isolation";
 export type { Mail, Messenger } from "./messenger";
 export * from "./paging";
+export { type RunTransaction, skipResult } from "./pipelined-transaction";
 export * from "./refusal";
 export * from "./require-module";
 export { randomCode, readableCharacters, tidyCode } from "./secrets";

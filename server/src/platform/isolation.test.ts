@@ -54,7 +54,11 @@ test("even a query without a filter stays inside its organisation", async () => 
 	await ours.addItem("Our paper", 1);
 	await theirs.addItem("Their paper", 1);
 	const inOurs = (query) =>
-		isolated(server.system.ownerDb, ours.orgId, async (db) => (await query.execute(db)).rows);
+		isolated(
+			server.system.runTransaction,
+			ours.orgId,
+			async (db) => (await query.execute(db)).rows,
+		);
 
 	expect(await inOurs(sql`select name from supply_items`)).toEqual([{ name: "Our paper" }]);
 	expect((await ours.mei.listSupplyItems({ query: { q: "paper" } })).items).toHaveLength(1);

@@ -2,19 +2,20 @@ import type { Org } from "@purser/contract";
 import { sql } from "kysely";
 
 import type { Account, Actor, MemberContext, OrgContext, System } from "./context";
-import type { OrgDb, OwnerDb } from "./database";
+import type { OrgDb, Transaction } from "./database";
+import type { RunTransaction } from "./pipelined-transaction";
 import { signedOut } from "./refusal";
 import { type Slots, statement } from "./statement";
 
-const asIsolated = (transaction: OwnerDb) => transaction as OrgDb;
+const asIsolated = (transaction: Transaction) => transaction as OrgDb;
 
 /** Runs work in a transaction that the database confines to one organisation. */
 export function isolated<Result>(
-	ownerDb: OwnerDb,
+	runTransaction: RunTransaction,
 	orgId: string,
 	work: (db: OrgDb, org: Org) => Promise<Result>,
 ): Promise<Result> {
-	return ownerDb.transaction().execute(async (transaction) => {
+	return runTransaction(async (transaction) => {
 		const { org } = await transaction
 			.selectNoFrom(sql<Org>`enter_org(${orgId})`.as("org"))
 			.executeTakeFirstOrThrow();
@@ -24,11 +25,11 @@ export function isolated<Result>(
 
 /** For work that the server does by itself in one organisation. */
 export function inOrg<Result>(
-	{ ownerDb, clock, secrets, modules }: System,
+	{ runTransaction, clock, secrets, modules }: System,
 	orgId: string,
 	work: (context: OrgContext) => Promise<Result>,
 ): Promise<Result> {
-	return isolated(ownerDb, orgId, (db, org) =>
+	return isolated(runTransaction, orgId, (db, org) =>
 		work({ db, org, now: clock(), actor: null, secrets, modules }),
 	);
 }

@@ -3,9 +3,9 @@ import { createRequire } from "node:module";
 import path from "node:path";
 
 import { runMigrations as migrateJobQueue } from "graphile-worker";
-import { type Migration, Migrator, sql } from "kysely";
+import { Kysely, type Migration, Migrator, PostgresDialect, sql } from "kysely";
 
-import { createOwnerDb, createPool } from "./database";
+import { createPool } from "./database";
 
 const serverRoot = path.dirname(
 	createRequire(import.meta.url).resolve("@purser/server/package.json"),
@@ -34,7 +34,9 @@ export async function migrate(databaseUrl: string, onError: (error: Error) => vo
 	try {
 		await lockClient.query("select pg_advisory_lock(hashtext('purser migrations'))");
 		await migrateJobQueue({ pgPool: pool });
-		const migrator = new Migrator({ db: createOwnerDb(pool), provider: { getMigrations } });
+		// Not `createOwnerDb`: it prepares each query, and a migration is several statements.
+		const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+		const migrator = new Migrator({ db, provider: { getMigrations } });
 		const { error } = await migrator.migrateToLatest();
 		if (error) throw new Error("The database could not be migrated.", { cause: error });
 		// Dumps hold neither roles nor grants, so these are applied at every start.

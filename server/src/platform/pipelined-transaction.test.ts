@@ -2,6 +2,8 @@ import { serverForThisFile } from "@purser/test";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 
+import { skipResult } from "./pipelined-transaction";
+
 const server = await serverForThisFile();
 const { runTransaction } = server.system;
 
@@ -28,7 +30,29 @@ test("a failed query rolls back the queries sent with it", async () => {
 
 test("a transaction with an ignored failure is not reported as committed", async () => {
 	const transaction = runTransaction((db) => divideByZero(db).catch(() => "ignored"));
-	await expect(transaction).rejects.toThrow("ROLLBACK");
+	await expect(transaction).rejects.toThrow("division by zero");
+});
+
+test("a statement whose result is skipped is committed", async () => {
+	await runTransaction(async (db) =>
+		skipResult(db.sendQuery("insert into accounts (identifier) values ($1)", ["skipped"])),
+	);
+	expect(await findAccounts("skipped")).toHaveLength(1);
+});
+
+test("the next query throws the error of a statement whose result is skipped", async () => {
+	const transaction = runTransaction((db) => {
+		skipResult(db.sendQuery("select 1 / $1::int", [0]));
+		return insertAccount(db, "after-failure");
+	});
+	await expect(transaction).rejects.toThrow("division by zero");
+});
+
+test("the commit throws the error of a last statement whose result is skipped", async () => {
+	const transaction = runTransaction(async (db) =>
+		skipResult(db.sendQuery("select 1 / $1::int", [0])),
+	);
+	await expect(transaction).rejects.toThrow("division by zero");
 });
 
 test("a query after the transaction has ended is refused", async () => {

@@ -1,6 +1,8 @@
 import { serverForThisFile } from "@purser/test";
 import { expect, test } from "vitest";
 
+import { relayStagedJobs } from "./job-relay";
+
 const server = await serverForThisFile();
 const { admin, hire } = await server.foundOrg();
 
@@ -18,6 +20,7 @@ test("an idempotency key is swept after 24 hours", async () => {
 test("mail that a killed worker had locked is sent after the next sweep", async () => {
 	const mei = await hire({ name: "Mei Lin" });
 	await admin.topUpAccount({ params: mei, body: { amount: "5.00" } });
+	await relayStagedJobs(server.system);
 	await server.sql(`update graphile_worker._private_jobs
 		set attempts = 1, locked_by = 'killed', locked_at = now() - interval '1 minute'`);
 

@@ -5,6 +5,7 @@ import { sweepBudgets } from "./budgets";
 import type { ServerModule } from "./context";
 import { handle } from "./http/handler";
 import { sweepIdempotencyKeys } from "./http/idempotency";
+import { relayStagedJobs } from "./job-relay";
 import { dropFailedJobs, freeAbandonedJobs } from "./jobs";
 
 export const platformModule: ServerModule = {
@@ -14,5 +15,5 @@ export const platformModule: ServerModule = {
 			return { status: "ok" as const };
 		}),
 	],
-	sweeps: [sweepBudgets, sweepIdempotencyKeys, freeAbandonedJobs, dropFailedJobs],
+	sweeps: [relayStagedJobs, sweepBudgets, sweepIdempotencyKeys, freeAbandonedJobs, dropFailedJobs],
 };

@@ -18,7 +18,8 @@ const slots = new Proxy({}, { get: (_slots, name) => sql.val(new Slot(name)) });
 
 /**
  * A query that is built once, with slots where its values go. On the busiest paths, building a long
- * query anew takes Node more time than running it takes PostgreSQL.
+ * query anew takes Node more time than running it takes PostgreSQL. Statements run in the order in
+ * which they are called, awaited or not.
  */
 export function statement<Values, Row>(build: (db: OrgDb, slots: Slots<Values>) => Query<Row>) {
 	let compiled: CompiledQuery<Row> | undefined;
@@ -27,9 +28,16 @@ export function statement<Values, Row>(build: (db: OrgDb, slots: Slots<Values>) 
 		const parameters = compiled.parameters.map((value) =>
 			value instanceof Slot ? values[value.name as keyof Values] : value,
 		);
-		return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+		return (await db.sendQuery(compiled.sql, parameters)).rows as Row[];
 	};
 }
+
+/**
+ * Hides a value from PostgreSQL's planner, which replans a statement on every call if it expects
+ * the actual values, such as a short array or a narrow range, to give a cheaper plan.
+ */
+export const hideFromPlanner = (value: unknown, type: string) =>
+	sql`(select ${value}::${sql.raw(type)})::${sql.raw(type)}`;
 
 const maxCachedVariants = 500;
 

@@ -21,7 +21,7 @@ const selectNextCar = statement((db, { memberId, now }: Slots<{ memberId: string
 			),
 		])
 		.where(isRider(memberId))
-		.where(sql<boolean>`r.status = 'dispatched' and car.back_by > ${now}`)
+		.where(sql<boolean>`r.kind = 'car' and r.status = 'dispatched' and car.back_by > ${now}`)
 		.where(sql<boolean>`r.starts_at < ${now}::timestamptz + interval '24 hours'`)
 		.orderBy("r.startsAt")
 		.limit(sql.lit(1)),

@@ -2,7 +2,7 @@ import type { Home } from "@purser/contract";
 import { addHours, subHours } from "date-fns";
 import { sql } from "kysely";
 
-import { type MemberContext, type Slots, statement } from "../../platform";
+import { hideFromPlanner, type MemberContext, type Slots, statement } from "../../platform";
 import { type BookingRow, holdsSeat, selectBookings, toBooking } from "./booking-records";
 
 /** Home shows a booking from this many hours before its departure. */
@@ -24,7 +24,7 @@ interface HomeQuery {
 const selectHomeBookings = statement(
 	(db, { memberId, from, until, timeZone }: Slots<HomeQuery>) => {
 		const departsAfter = (instant: typeof from) =>
-			sql<boolean>`(b.departs_locally > ${instant}::timestamptz at time zone ${timeZone})`;
+			sql<boolean>`(b.departs_locally > ${hideFromPlanner(instant, "timestamptz")} at time zone ${timeZone})`;
 		const later = db
 			.selectFrom("seatBookings as b")
 			.select(sql<number>`count(*)`.as("laterCount"))

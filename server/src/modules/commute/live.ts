@@ -109,12 +109,14 @@ export async function deleteStalePositions({ ownerDb, clock }: System): Promise<
 export const liveHandlers = [
 	handle(routes.getBusPosition, async (call) => {
 		const { db, now, params, query } = call;
-		const route = await readRoute(db, params.routeId);
-		const [bus] = await selectLivePosition(db, {
-			routeId: route.id,
-			since: subMilliseconds(now, busPositionLiveMs),
-			departure: query.departure ?? null,
-		});
+		const [route, [bus]] = await Promise.all([
+			readRoute(db, params.routeId),
+			selectLivePosition(db, {
+				routeId: params.routeId,
+				since: subMilliseconds(now, busPositionLiveMs),
+				departure: query.departure ?? null,
+			}),
+		]);
 		return bus ? toLiveBus(call, route, bus) : { live: false as const, routeId: route.id };
 	}),
 	handle(routes.publishBusPosition, (call) => publish(call, call.params.routeId, call.body)),

@@ -1,7 +1,7 @@
 import type { Home } from "@purser/contract";
 import { sql } from "kysely";
 
-import { type MemberContext, type Slots, statement } from "../../platform";
+import { hideFromPlanner, type MemberContext, type Slots, statement } from "../../platform";
 import { getLatestOverduePeriod } from "./fee-queries";
 import { runsDormitory } from "./room-queries";
 
@@ -20,7 +20,7 @@ const selectFeeCounts = statement(
 			select
 				count(*) as count,
 				count(*) filter (where period <= ${latestOverduePeriod}) as overdue_count,
-				case when ${isStaff} then (
+				case when ${hideFromPlanner(isStaff, "boolean")} then (
 					select count(*) from (
 						select from fee_bills where state = 'unpaid' and period <= ${latestOverduePeriod}
 						order by period limit ${sql.lit(maxOverdueFeeCount)}) overdue

@@ -2,6 +2,7 @@ import type { NotificationTopic } from "@purser/contract";
 import { type Expression, sql } from "kysely";
 
 import {
+	buildEnqueueQuery,
 	enqueue,
 	type Mail,
 	type OrgContext,
@@ -47,7 +48,7 @@ export function buildNotifyQuery(
 	);
 	// Mail to all staff must not hold up the mail that one person is waiting for.
 	const priority = notifications.some(({ topic }) => topic === "announcements") ? 1 : 0;
-	return sql`select enqueue_jobs('deliver', array(${sql.join(messages, sql` union all `)}), ${priority})`;
+	return buildEnqueueQuery("deliver", sql.join(messages, sql` union all `), priority);
 }
 
 /**

@@ -43,12 +43,16 @@ test("no name or contact detail stays in the log, stored answers or queued mail"
 	};
 	await admin.createDepartment({ body: { name: "Sales", approverId: leaver.id }, ...once });
 	await admin.updateMember({ params: leaver, body: details });
-	const request = await ask(leaver, [await addItem("Paper", 5), 2]);
+	const paper = await addItem("Paper", 5);
+	const [request, secondRequest] = [await ask(leaver, [paper, 2]), await ask(leaver, [paper, 1])];
 	await server.jobs.drain();
 	await daniel.approveRequest({ params: request, ...once });
+	// The sweep moves the approval's mail to the queue, and the rejection's stays staged.
+	await server.jobs.sweep();
+	await daniel.rejectRequest({ params: secondRequest, body: { reason: "Enough" } });
 	const traces = () => tablesMentioning(leaver.name, leaver.address, ...Object.values(details));
 	expect(await traces()).toEqual(
-		expect.arrayContaining(["idempotency_keys", "_private_jobs", "accounts"]),
+		expect.arrayContaining(["idempotency_keys", "_private_jobs", "staged_jobs", "accounts"]),
 	);
 
 	await leaver.deleteMe();

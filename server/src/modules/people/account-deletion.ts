@@ -1,6 +1,13 @@
 import { sql } from "kysely";
 
-import { type Account, inOrg, type OrgContext, type OrgDb, type System } from "../../platform";
+import {
+	type Account,
+	deleteJobsTo,
+	inOrg,
+	type OrgContext,
+	type OrgDb,
+	type System,
+} from "../../platform";
 import { removeSignIn } from "../auth";
 import { logChange } from "./change-log";
 import { lockOrg } from "./lock-org";
@@ -66,11 +73,6 @@ async function eraseMember(context: OrgContext, account: Account, id: string) {
 	return [member.email, member.phone];
 }
 
-/** Mail that an outage holds up would keep the address. A job's flag is its recipient. */
-const dropQueuedMail = ({ ownerDb }: System, addresses: readonly (string | null)[]) =>
-	sql`select from graphile_worker.complete_jobs(array(
-		select id from graphile_worker.jobs where flags ?| ${addresses}))`.execute(ownerDb);
-
 /** The sign-in goes last, so that the person can simply try again if any step fails. */
 export async function deleteAccount(system: System, account: Account): Promise<void> {
 	// Also in organisations that deactivated them long ago.
@@ -82,7 +84,8 @@ export async function deleteAccount(system: System, account: Account): Promise<v
 		.orderBy("active", "desc")
 		.execute();
 	for (const { orgId, id } of records) {
-		await dropQueuedMail(
+		// Mail that an outage holds up would keep the address.
+		await deleteJobsTo(
 			system,
 			await inOrg(system, orgId, (context) => eraseMember(context, account, id)),
 		);

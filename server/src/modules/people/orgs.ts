@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { defaultInviteDays, moduleNames, type OrgInput } from "@purser/contract";
 
-import { found, isolated, type OrgDb, type OwnerDb } from "../../platform";
+import { found, isolated, type OrgDb, type RunTransaction } from "../../platform";
 import { createInvite } from "./invites";
 
 async function createAdminInvite(db: OrgDb, now: Date) {
@@ -13,9 +13,9 @@ async function createAdminInvite(db: OrgDb, now: Date) {
 	return code;
 }
 
-export function createOrg(ownerDb: OwnerDb, now: Date, input: OrgInput) {
+export function createOrg(runTransaction: RunTransaction, now: Date, input: OrgInput) {
 	const id = randomUUID();
-	return isolated(ownerDb, id, async (db) => {
+	return isolated(runTransaction, id, async (db) => {
 		await db
 			.insertInto("orgs")
 			.values({ id, ...input, enabledModules: [...moduleNames], createdAt: now })
@@ -24,8 +24,12 @@ export function createOrg(ownerDb: OwnerDb, now: Date, input: OrgInput) {
 	});
 }
 
-export function inviteAdmin(ownerDb: OwnerDb, now: Date, orgId: string): Promise<string> {
-	return isolated(ownerDb, orgId, async (db) => {
+export function inviteAdmin(
+	runTransaction: RunTransaction,
+	now: Date,
+	orgId: string,
+): Promise<string> {
+	return isolated(runTransaction, orgId, async (db) => {
 		found(await db.selectFrom("orgs").select("id").executeTakeFirst(), "organisation");
 		return createAdminInvite(db, now);
 	});

@@ -8,10 +8,9 @@ export const holdersOf = (db: OrgDb, role: Exclude<Role, "employee">) =>
 	db
 		.selectFrom("members as holder")
 		.select("holder.id")
-		// The first two conditions are spelled as the index members_with_duties spells them.
+		// The first two conditions are the predicate of the role's partial index, such as admin_holders.
 		.where(
-			sql<boolean>`holder.active and holder.roles <> '{employee}'
-				and ${sql.lit(role)} = any (holder.roles) and holder.auth_subject is not null`,
+			sql<boolean>`holder.active and ${sql.lit(role)} = any (holder.roles) and holder.auth_subject is not null`,
 		);
 
 /** Whether `memberId` is active and acts as `role`. Unlike in `holdersOf`, they need not have joined. */

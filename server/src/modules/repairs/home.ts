@@ -3,7 +3,7 @@ import { subDays } from "date-fns";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
-import { type MemberContext, type Slots, statement } from "../../platform";
+import { hideFromPlanner, type MemberContext, type Slots, statement } from "../../platform";
 import { selectJobs } from "./jobs";
 
 const ratingPromptDays = 3;
@@ -30,7 +30,11 @@ const selectRepairsHome = statement(
 			.orderBy("own.doneAt", "desc")
 			.limit(1);
 		return db.selectNoFrom([
-			sql<number | null>`case when ${isTechnician} then ${jobCount} end`.as("repairJobs"),
+			sql<
+				number | null
+			>`case when ${hideFromPlanner(isTechnician, "boolean")} then ${jobCount} end`.as(
+				"repairJobs",
+			),
 			jsonArrayFrom(latestUnratedRepair).as("repairsToRate"),
 		]);
 	},

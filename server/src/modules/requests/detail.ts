@@ -15,7 +15,7 @@ import {
 	requireModule,
 	type Slots,
 } from "../../platform";
-import { kindNamed } from "./kind";
+import { type DescribedRequest, kindNamed } from "./kind";
 import { selectRequests } from "./lists";
 import { partiesOf } from "./parties";
 import {
@@ -74,10 +74,20 @@ export async function readRequest(context: MemberContext, id: string) {
 	return { ...request, parties };
 }
 
-export async function requestDetail(context: MemberContext, id: string): Promise<RequestDetail> {
-	const request = await readRequest(context, id);
+/** With `known`, the kind's own fields are read in the same round trip as the request. */
+export async function requestDetail(
+	context: MemberContext,
+	id: string,
+	known?: DescribedRequest,
+): Promise<RequestDetail> {
+	const describeRequest = async (described: DescribedRequest) =>
+		kindNamed(context, described.kind).describe(context, described);
+	const reading = readRequest(context, id);
+	const [request, own] = await Promise.all([
+		reading,
+		known ? describeRequest(known) : reading.then(describeRequest),
+	]);
 	const kind = kindNamed(context, request.kind);
-	const own = await kind.describe(context, request);
 	return {
 		...request,
 		...own,

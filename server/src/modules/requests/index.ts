@@ -9,7 +9,7 @@ import { whoDecides } from "./routing";
 import { standInHandlers } from "./stand-ins";
 import { followWithStep, takeStep } from "./workflow";
 
-export type { RequestKind, RequestRecord } from "./kind";
+export type { DescribedRequest, RequestKind, RequestRecord } from "./kind";
 export { selectRequests } from "./lists";
 export { readRequest, requestDetail } from "./detail";
 export { type CallerScope, selectCurrentDeciders, isRoutedTo } from "./routing";

@@ -20,7 +20,17 @@ export interface StepOutcome {
 	status?: RequestStatus;
 	/** For the timeline. Without it, the note is the `reason` in the step's body. */
 	note?: string | null;
+	/**
+	 * The effect's last writes, which then share a round trip with the step's own and with reading the
+	 * request back. Writes that the response must show have to be `statement`s called before any await.
+	 */
+	save?: () => Promise<unknown>;
 }
+
+/** What `describe` may rely on. A step knows these before it reads its request back. */
+export type DescribedRequest = Pick<RequestRecord, "id" | "kind" | "status" | "requesterId"> & {
+	parties: Party[];
+};
 
 type OwnFields<Kind extends RequestKindName> = Omit<RequestOf<Kind>, keyof RequestBase>;
 
@@ -28,10 +38,7 @@ type OwnFields<Kind extends RequestKindName> = Omit<RequestOf<Kind>, keyof Reque
 export interface RequestKind<Kind extends RequestKindName = RequestKindName> {
 	name: Kind;
 	/** The kind's own fields, as this caller may see them. */
-	describe: (
-		context: MemberContext,
-		request: RequestRecord & { parties: Party[] },
-	) => Promise<OwnFields<Kind>>;
+	describe: (context: MemberContext, request: DescribedRequest) => Promise<OwnFields<Kind>>;
 	/** For steps that the status alone doesn't open or close: whether to offer this one now. */
 	offers?: (own: OwnFields<Kind>, action: RequestAction) => boolean;
 	/** Run with the request locked, before its status changes. Throwing undoes the whole step. */

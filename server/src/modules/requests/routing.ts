@@ -61,7 +61,9 @@ export function selectAbsentApproverId({ actor, today }: CallerScope) {
 	if (!actsAs(actor, "approver")) return sql<string | null>`null::uuid`;
 	const covered = sql`${standInsOn(today)} and s.id = ${actor.id}`;
 	// The outer test doesn't depend on the request, so most callers pay for it once per list.
-	return sql<string | null>`case when exists (select ${covered}) then (
+	return sql<
+		string | null
+	>`case when exists (select from stand_ins where stand_in_id = ${actor.id}) then (
 		select s.member_id ${covered} and r.requester_id not in (s.id, s.member_id)
 			and coalesce((select a.id = s.member_id ${approverOfRequest}), s.for_admin)
 		limit 1) end`;

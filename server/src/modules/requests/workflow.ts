@@ -17,6 +17,7 @@ import {
 	found,
 	type MemberContext,
 	type OrgContext,
+	skipResult,
 	type Slots,
 	statement,
 } from "../../platform";
@@ -85,12 +86,15 @@ export async function submitRequest<Kind extends RequestKindName>(
 	});
 	const { id, number } = found(inserted, "request");
 	await saveOwnFields(id);
-	await notifyOfStep(
-		context,
-		{ ...request, id, number, requesterId: actor.id, requesterName: actor.name },
-		{ action: "submit", from: null, to: "submitted", note: null },
-	);
-	return (await requestDetail(context, id)) as RequestOf<Kind>;
+	const [detail] = await Promise.all([
+		requestDetail(context, id),
+		notifyOfStep(
+			context,
+			{ ...request, id, number, requesterId: actor.id, requesterName: actor.name },
+			{ action: "submit", from: null, to: "submitted", note: null },
+		),
+	]);
+	return detail as RequestOf<Kind>;
 }
 
 const selectLocked = statement((db, { id }: Slots<{ id: string }>) =>
@@ -101,6 +105,11 @@ export async function lockRequest({ db }: OrgContext, id: string): Promise<Reque
 	const [request] = await selectLocked(db, { id });
 	return found(request, "request");
 }
+
+const lockRequestRow = statement(
+	(_db, { id }: Slots<{ id: string }>) =>
+		sql`select from requests where id = ${id} for no key update`,
+);
 
 async function lockWhatComesFirst(
 	context: OrgContext,
@@ -133,8 +142,11 @@ const recordStep = statement(
 			${step.note}, ${step.selfDecided}, ${step.now})`,
 );
 
-/** The one place where a request's status changes and its timeline grows. */
-async function applyStep(
+/**
+ * Runs a step's effect, and returns the new status with the function that saves the step. That is
+ * the one place where a request's status changes and its timeline grows.
+ */
+async function prepareStep(
 	context: OrgContext,
 	request: RequestRecord,
 	step: Step,
@@ -143,8 +155,11 @@ async function applyStep(
 ) {
 	const { db, actor, now } = context;
 	const effect = kindNamed(context, request.kind).effects[step.action];
-	const { status = step.to, note = body.reason ?? null } =
-		(await effect?.(context, request, body as never)) ?? {};
+	const {
+		status = step.to,
+		note = body.reason ?? null,
+		save: saveEffect,
+	} = (await effect?.(context, request, body as never)) ?? {};
 	const isDecision = step.action === "approve" || step.action === "reject";
 	const selfDecided = isDecision && actor?.id === request.requesterId;
 	const stepValues = {
@@ -158,10 +173,14 @@ async function applyStep(
 		selfDecided,
 		now,
 	};
-	await Promise.all([
-		recordStep(db, stepValues),
-		notifyOfStep(context, request, { action: step.action, from: request.status, to: status, note }),
-	]);
+	const event = { action: step.action, from: request.status, to: status, note };
+	const saveStep = () =>
+		Promise.all([
+			saveEffect?.(),
+			recordStep(db, stepValues),
+			notifyOfStep(context, request, event),
+		]);
+	return { status, saveStep };
 }
 
 /** Takes a step for the caller, if it is theirs to take and the request's status allows it. */
@@ -173,7 +192,7 @@ export async function takeStep(
 ): Promise<RequestDetail> {
 	await lockWhatComesFirst(context, id, action, body);
 	// Locked first and read after, so that what is read includes the step that was waited for.
-	await lockRequest(context, id);
+	skipResult(lockRequestRow(context.db, { id }));
 	const request = await readRequest(context, id);
 	const ownSteps = stepsFor(workflows[request.kind], request.parties).filter(
 		(step) => step.action === action,
@@ -186,8 +205,13 @@ export async function takeStep(
 		throw conflict("wrong_status", `That can't be done now: ${request.number} is ${status}.`);
 	}
 	const asStandIn = step.by.includes("decider") && !request.isOwnDecision;
-	await applyStep(context, request, step, body, asStandIn ? request.standsInFor : null);
-	return requestDetail(context, id);
+	const onBehalfOfId = asStandIn ? request.standsInFor : null;
+	const { status, saveStep } = await prepareStep(context, request, step, body, onBehalfOfId);
+	const [, detail] = await Promise.all([
+		saveStep(),
+		requestDetail(context, id, { ...request, status }),
+	]);
+	return detail;
 }
 
 /**
@@ -205,6 +229,8 @@ export async function followWithStep(
 	const step = workflows[request.kind].steps.find(
 		(each) => each.action === action && each.from.includes(request.status),
 	);
-	if (step) await applyStep(context, request, step, body);
-	return step !== undefined;
+	if (!step) return false;
+	const { saveStep } = await prepareStep(context, request, step, body);
+	await saveStep();
+	return true;
 }

@@ -58,8 +58,10 @@ export async function takeStock(
 		pickupDelta: qty,
 		unitCost,
 	}));
-	await Promise.all([
-		saveApprovedLines(context.db, request.id, lines),
-		moveStock(context, { kind: "approval", request }, moves),
-	]);
+	const save = () =>
+		Promise.all([
+			saveApprovedLines(context.db, request.id, lines),
+			moveStock(context, { kind: "approval", request }, moves),
+		]);
+	return { save };
 }

@@ -3,11 +3,11 @@ import { subDays } from "date-fns";
 import { sql } from "kysely";
 
 import { type MemberContext, type Slots, statement } from "../../platform";
-import type { RequestRecord } from "../requests";
+import type { DescribedRequest } from "../requests";
 import { selectLines } from "./lines";
 
 /** What the requester was lately given of each item on a request, less what came back. */
-async function recentUse({ db, now }: MemberContext, request: RequestRecord) {
+async function recentUse({ db, now }: MemberContext, request: DescribedRequest) {
 	// Starts from the person's requests, which are few, and not from a popular item's lines.
 	const { rows } = await sql<{ itemId: string; qty: number }>`
 		select item_id, sum(coalesce(handed_qty, approved_qty) - returned_qty) as qty
@@ -28,7 +28,7 @@ const selectDescribedLines = statement((db, { requestId }: Slots<{ requestId: st
 		.orderBy("line.position"),
 );
 
-export async function describeSupplyRequest(context: MemberContext, request: RequestRecord) {
+export async function describeSupplyRequest(context: MemberContext, request: DescribedRequest) {
 	const { db, actor } = context;
 	const lines = await selectDescribedLines(db, { requestId: request.id });
 	const { reason = "", pickupCode = null } = lines[0] ?? {};

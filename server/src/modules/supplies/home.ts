@@ -1,7 +1,7 @@
 import { actsAs, type Home, type RequestSummary } from "@purser/contract";
 import { sql } from "kysely";
 
-import { type MemberContext, type Slots, statement } from "../../platform";
+import { hideFromPlanner, type MemberContext, type Slots, statement } from "../../platform";
 import { isAwaitingPickup } from "./pickups";
 
 const maxPickupCount = 3;
@@ -30,10 +30,10 @@ const selectHome = statement(
 				from requests r where requester_id = ${memberId} and ${isAwaitingPickup}
 				order by created_at limit ${sql.lit(maxPickupCount)}
 			) as pickups,
-			case when ${isStorekeeper} then (
+			case when ${hideFromPlanner(isStorekeeper, "boolean")} then (
 				select count(*) from requests r where ${isAwaitingPickup}
 			) end as pickups_waiting,
-			case when ${isAdmin} then not exists (
+			case when ${hideFromPlanner(isAdmin, "boolean")} then not exists (
 				select from supply_items where not archived
 			) end as catalog_is_empty`,
 );

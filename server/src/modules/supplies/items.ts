@@ -1,7 +1,14 @@
 import type { Org, SupplyItem } from "@purser/contract";
 import { sql } from "kysely";
 
-import { conflict, exactAmount, found, type OrgDb } from "../../platform";
+import {
+	conflict,
+	exactAmount,
+	found,
+	hideFromPlanner,
+	type OrgDb,
+	type ValueOrSlot,
+} from "../../platform";
 
 export const selectItem = (db: OrgDb, id: string) =>
 	db.selectFrom("supplyItems").selectAll().where("id", "=", id);
@@ -10,10 +17,10 @@ export const selectListedItems = (db: OrgDb) =>
 	db.selectFrom("supplyItems").where(sql<boolean>`not archived`);
 
 /** In order of id, which is the order to lock them in. */
-export const selectItems = (db: OrgDb, ids: readonly string[]) =>
+export const selectItems = (db: OrgDb, ids: ValueOrSlot<readonly string[]>) =>
 	db
 		.selectFrom("supplyItems")
-		.where("id", "=", sql<string>`any (${ids})`)
+		.where("id", "=", sql<string>`any (${hideFromPlanner(ids, "uuid[]")})`)
 		.orderBy("id");
 
 export async function readItem(db: OrgDb, id: string): Promise<SupplyItem> {

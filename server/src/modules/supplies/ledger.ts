@@ -1,7 +1,7 @@
 import type { StockMovement } from "@purser/contract";
 import { sql } from "kysely";
 
-import { type OrgContext, type Slots, statement } from "../../platform";
+import { hideFromPlanner, type OrgContext, type Slots, statement } from "../../platform";
 import type { RequestRecord } from "../requests";
 import { alertLowStock, type LowItem } from "./low-stock-alert";
 
@@ -44,7 +44,8 @@ const applyMovements = statement(
 			update supply_items item
 			set stock = stock + move.delta, awaiting_pickup = awaiting_pickup + move.pickup_delta
 			from unnest(
-				${values.itemIds}::uuid[], ${values.deltas}::int[], ${values.pickupDeltas}::int[], ${values.unitCosts}::numeric[]
+				${hideFromPlanner(values.itemIds, "uuid[]")},
+				${values.deltas}::int[], ${values.pickupDeltas}::int[], ${values.unitCosts}::numeric[]
 			) move (item_id, delta, pickup_delta, unit_cost)
 			where item.id = move.item_id
 			returning move.*, item.unit_cost as item_cost, stock, name, unit, reorder_level, archived),

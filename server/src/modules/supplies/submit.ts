@@ -1,11 +1,35 @@
 import { type BodyOf, exceedsStock, mergeLines, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { invalid, type MemberContext, randomCode } from "../../platform";
+import { invalid, type MemberContext, randomCode, type Slots, statement } from "../../platform";
 import { submitRequest } from "../requests";
 import { selectItems } from "./items";
 
 const pickupCodeLength = 8;
+
+const lockRequestedItems = statement((db, { itemIds }: Slots<{ itemIds: string[] }>) =>
+	selectItems(db, itemIds)
+		.select(["id", "name", "stock", "archived"])
+		// Keeps the items from being archived meanwhile, and holds up no approval.
+		.forKeyShare(),
+);
+
+interface SupplyRequestValues {
+	requestId: string;
+	reason: string;
+	pickupCode: string;
+	itemIds: string[];
+	quantities: number[];
+}
+
+const insertSupplyRequest = statement(
+	(_db, { requestId, reason, pickupCode, itemIds, quantities }: Slots<SupplyRequestValues>) => sql`
+		with saved as (
+			insert into supply_requests (request_id, reason, pickup_code)
+			values (${requestId}, ${reason}, ${pickupCode}))
+		insert into supply_lines (request_id, item_id, qty, position)
+		select ${requestId}, * from unnest(${itemIds}::uuid[], ${quantities}::int[]) with ordinality`,
+);
 
 /** Checks stock but takes none: that happens on approval. */
 export async function submitSupplyRequest(
@@ -15,11 +39,7 @@ export async function submitSupplyRequest(
 	const { db } = context;
 	const lines = mergeLines(body.lines);
 	const itemIds = lines.map((line) => line.itemId);
-	const items = await selectItems(db, itemIds)
-		.select(["id", "name", "stock", "archived"])
-		// Keeps the items from being archived meanwhile, and holds up no approval.
-		.forKeyShare()
-		.execute();
+	const items = await lockRequestedItems(db, { itemIds });
 	const itemOf = (itemId: string | undefined) => items.find(({ id }) => id === itemId);
 
 	const problems: Record<string, string> = {};
@@ -36,13 +56,12 @@ export async function submitSupplyRequest(
 
 	const title = itemOf(itemIds[0])?.name ?? body.reason;
 	return submitRequest(context, { kind: "supply", title, partCount: lines.length }, (requestId) =>
-		sql`
-			with saved as (
-				insert into supply_requests (request_id, reason, pickup_code)
-				values (${requestId}, ${body.reason}, ${randomCode(pickupCodeLength)}))
-			insert into supply_lines (request_id, item_id, qty, position)
-			select ${requestId}, *
-			from unnest(${itemIds}::uuid[], ${lines.map((line) => line.qty)}::int[]) with ordinality
-		`.execute(db),
+		insertSupplyRequest(db, {
+			requestId,
+			reason: body.reason,
+			pickupCode: randomCode(pickupCodeLength),
+			itemIds,
+			quantities: lines.map((line) => line.qty),
+		}),
 	);
 }

@@ -1,5 +1,4 @@
 import type { Mileage } from "@purser/contract";
-import { sql } from "kysely";
 
 import {
 	conflict,
@@ -71,12 +70,11 @@ export async function lockForUpload(context: MemberContext, id: string) {
 }
 
 // Both rows are locked: after a lock wait, PostgreSQL re-reads only the rows that it locks.
-const queryTripAndMileageForUpdate = statement<TripKey, TripRow & { mileageJson: string }>(
-	(db, key) =>
-		selectOwnTrip(db, key)
-			.innerJoin("tripMileages", "tripMileages.tripId", "trips.id")
-			.select(sql<string>`mileage::text`.as("mileageJson"))
-			.forUpdate(),
+const queryTripAndMileageForUpdate = statement<TripKey, TripRow & { mileage: Mileage }>((db, key) =>
+	selectOwnTrip(db, key)
+		.innerJoin("tripMileages", "tripMileages.tripId", "trips.id")
+		.select("tripMileages.mileage")
+		.forUpdate(),
 );
 
 /** `lockForUpload` and `readMileage`, in one round trip for every batch after a trip's first. */
@@ -84,8 +82,8 @@ export async function lockTripAndMileage(context: MemberContext, id: string) {
 	const { db, actor, now } = context;
 	const [row] = await queryTripAndMileageForUpdate(db, { id, memberId: actor.id });
 	if (row && !isOverdue(row, now)) {
-		const { mileageJson, ...trip } = row;
-		return { trip, mileage: JSON.parse(mileageJson) as Mileage };
+		const { mileage, ...trip } = row;
+		return { trip, mileage };
 	}
 	const trip = found(await lockForUpload(context, id), "trip");
 	return { trip, mileage: await readMileage(db, id) };

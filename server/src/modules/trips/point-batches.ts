@@ -2,23 +2,19 @@ import { type Fix, pointsPerBatch } from "@purser/contract";
 import { sql } from "kysely";
 
 import { type OrgDb, type Slots, statement } from "../../platform";
+import type { PackedPoint } from "./tables";
 
 // Callers of the functions that write must hold the trip's row lock.
-
-type PackedPoint = [at: number, lat: number, lng: number, accuracyM: number | null];
 
 const packPoints = (points: Fix[]) =>
 	JSON.stringify(
 		points.map(({ at, lat, lng, accuracyM }): PackedPoint => [at, lat, lng, accuracyM]),
 	);
 
-const unpackPoints = (batches: { json: string }[]): Fix[] =>
+const unpackPoints = (batches: { points: PackedPoint[] }[]): Fix[] =>
 	batches
-		.flatMap(({ json }) => JSON.parse(json) as PackedPoint[])
+		.flatMap(({ points }) => points)
 		.map(([at, lat, lng, accuracyM]) => ({ lat, lng, accuracyM, at }));
-
-/** Selected as text, or Kysely's camel-case plugin would traverse every point. */
-const pointsAsText = sql<string>`points::text`.as("json");
 
 const formatInstant = (epochMs = NaN) => new Date(epochMs).toISOString();
 
@@ -59,7 +55,7 @@ export async function mergePoints(db: OrgDb, tripId: string, points: Fix[]): Pro
 	const overlapsPoints = sql<boolean>`trip_id = ${tripId}
 		and last_at >= ${formatInstant(points[0]?.at)} and first_at <= ${formatInstant(points.at(-1)?.at)}`;
 	const stored = unpackPoints(
-		await db.selectFrom("tripPointBatches").select(pointsAsText).where(overlapsPoints).execute(),
+		await db.selectFrom("tripPointBatches").select("points").where(overlapsPoints).execute(),
 	);
 	const merged = sortAndDeduplicate([...stored, ...points]);
 	if (merged.length > stored.length) {
@@ -74,7 +70,7 @@ export async function deletePointsAfter(db: OrgDb, tripId: string, endAt: number
 		.deleteFrom("tripPointBatches")
 		.where("tripId", "=", tripId)
 		.where("lastAt", ">", formatInstant(endAt))
-		.returning(pointsAsText)
+		.returning("points")
 		.execute();
 	// At most one batch spans `endAt`, so these are already sorted.
 	const remaining = unpackPoints(deletedBatches).filter(({ at }) => at <= endAt);
@@ -86,7 +82,7 @@ export async function readPoints(db: OrgDb, tripId: string): Promise<Fix[]> {
 	return unpackPoints(
 		await db
 			.selectFrom("tripPointBatches")
-			.select(pointsAsText)
+			.select("points")
 			.where("tripId", "=", tripId)
 			.orderBy("lastAt")
 			.execute(),

@@ -18,14 +18,13 @@ const placeRadiusM = 300;
 export const findPlaceName = async (db: OrgDb, point: Fix | undefined): Promise<string | null> =>
 	(point && (await nearestPlace(db, point, placeRadiusM))?.name) ?? null;
 
-const queryMileage = statement<{ tripId: string }, { json: string }>(
-	(_db, { tripId }) =>
-		sql`select mileage::text as json from trip_mileages where trip_id = ${tripId}`,
+const queryMileage = statement<{ tripId: string }, { mileage: Mileage }>(
+	(_db, { tripId }) => sql`select mileage from trip_mileages where trip_id = ${tripId}`,
 );
 
 export async function readMileage(db: OrgDb, tripId: string): Promise<Mileage> {
 	const [row] = await queryMileage(db, { tripId });
-	return row ? (JSON.parse(row.json) as Mileage) : noMileage;
+	return row?.mileage ?? noMileage;
 }
 
 /** Computes mileage and trace from all stored points, in linear time. */
@@ -38,9 +37,8 @@ export async function measureTrip(db: OrgDb, tripId: string) {
 export async function readTrace(db: OrgDb, tripId: string): Promise<Trace> {
 	const cached = await db
 		.selectFrom("tripMileages")
-		// Selected as text, or Kysely's camel-case plugin would traverse every position.
-		.select((eb) => eb.cast<string | null>("trace", "text").as("json"))
+		.select("trace")
 		.where("tripId", "=", tripId)
 		.executeTakeFirst();
-	return cached?.json ? (JSON.parse(cached.json) as Trace) : (await measureTrip(db, tripId)).trace;
+	return cached?.trace ?? (await measureTrip(db, tripId)).trace;
 }

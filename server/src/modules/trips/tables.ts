@@ -1,4 +1,4 @@
-import type { ExpenseType, TripSummary } from "@purser/contract";
+import type { ExpenseType, Mileage, Trace, TripSummary } from "@purser/contract";
 import type { ColumnType, Generated, GeneratedAlways, Selectable } from "kysely";
 
 import type { Instant } from "../../platform";
@@ -23,6 +23,8 @@ interface TripsTable {
 	gaps: ColumnType<TripSummary["gaps"], never, string>;
 }
 
+export type PackedPoint = [at: number, lat: number, lng: number, accuracyM: number | null];
+
 export type TripRow = Selectable<TripsTable>;
 
 declare module "../../platform/database" {
@@ -33,7 +35,7 @@ declare module "../../platform/database" {
 			firstAt: Instant;
 			lastAt: Instant;
 			pointCount: number;
-			points: unknown;
+			points: PackedPoint[];
 		};
 		/** A read-only view of `tripPointBatches`, with one row per point. */
 		tripPoints: {
@@ -44,7 +46,7 @@ declare module "../../platform/database" {
 			lng: number;
 			accuracyM: number | null;
 		};
-		tripMileages: { tripId: string; mileage: unknown; trace: unknown };
+		tripMileages: { tripId: string; mileage: Mileage; trace: Trace | null };
 		deletedTrips: { tripId: string; memberId: string };
 		tripExpenses: {
 			id: Generated<string>;

@@ -29,7 +29,7 @@ export async function requestRoom(
 	);
 }
 
-const readBooking = ({ db }: OrgContext, { id }: RequestRecord) =>
+const readBooking = ({ db }: OrgContext, { id }: Pick<RequestRecord, "id">) =>
 	db
 		.selectFrom("roomRequests")
 		.innerJoin("bookableRooms as room", "room.id", "roomId")

@@ -2,8 +2,11 @@ import { createHash } from "node:crypto";
 
 import { subHours } from "date-fns";
 import type { FastifyRequest } from "fastify";
+import pg from "pg";
 
 import type { OrgContext, System } from "../context";
+import { isolated } from "../isolation";
+import { skipResult } from "../pipelined-transaction";
 import { Refusal } from "../refusal";
 import { type Slots, statement } from "../statement";
 import type { FileContent } from "./handler";
@@ -27,12 +30,7 @@ const insertKey = statement(
 	(
 		db,
 		{ accountId, key, path, inputHash, now }: Slots<KeyIdentity & { inputHash: string; now: Date }>,
-	) =>
-		db
-			.insertInto("idempotencyKeys")
-			.values({ accountId, key, path, inputHash, createdAt: now })
-			.onConflict((existing) => existing.doNothing())
-			.returning("key"),
+	) => db.insertInto("idempotencyKeys").values({ accountId, key, path, inputHash, createdAt: now }),
 );
 
 const storeResponse = statement(
@@ -43,12 +41,27 @@ const storeResponse = statement(
 			.where((eb) => eb.and({ accountId, key, path })),
 );
 
+/** Rolls back the transaction of a call whose key is taken. `replayIfRepeated` then answers it. */
+class RepeatedCall extends Error {
+	constructor(
+		readonly orgId: string,
+		readonly identity: KeyIdentity,
+		readonly inputHash: string,
+	) {
+		super(`The Idempotency-Key of this call to ${identity.path} is taken.`);
+	}
+}
+
+const isKeyConflict = (error: unknown) =>
+	error instanceof pg.DatabaseError && error.constraint === "idempotency_keys_pkey";
+
 /**
- * Runs work once per Idempotency-Key. The key is claimed in the work's own transaction, so a repeat
- * waits for the first call to end, and a refusal frees the key again.
+ * Runs work once per Idempotency-Key. The key is inserted ahead of the work's queries, in their
+ * transaction. A repeat's insert waits for the first call to end and then fails, so that none of
+ * its queries runs. A refusal frees the key again.
  */
 export async function once<Result>(
-	{ db, now }: OrgContext,
+	{ db, org, now }: OrgContext,
 	{ accountId, request, file }: Claim,
 	work: () => Promise<Result>,
 ): Promise<Result> {
@@ -63,21 +76,34 @@ export async function once<Result>(
 		.update(JSON.stringify([request.query, request.body]))
 		.update(file?.bytes ?? "")
 		.digest("base64url");
-	const insertedRows = await insertKey(db, { ...identity, inputHash, now });
-
-	if (insertedRows.length === 0) {
-		const first = await db
-			.selectFrom("idempotencyKeys")
-			.select(["inputHash", (eb) => eb.cast<string>("answer", "text").as("answer")])
-			.where((eb) => eb.and(identity))
-			.executeTakeFirstOrThrow();
-		if (first.inputHash === inputHash) return JSON.parse(first.answer) as Result;
-		throw new Refusal(422, "key_reused", "This Idempotency-Key was used with different input.");
+	const [insertion, outcome] = await Promise.allSettled([
+		insertKey(db, { ...identity, inputHash, now }),
+		work(),
+	]);
+	if (insertion.status === "rejected") {
+		const error: unknown = insertion.reason;
+		throw isKeyConflict(error) ? new RepeatedCall(org.id, identity, inputHash) : error;
 	}
+	if (outcome.status === "rejected") throw outcome.reason;
 
-	const answer = await work();
-	await storeResponse(db, { ...identity, responseJson: JSON.stringify(answer ?? null) });
-	return answer;
+	const responseJson = JSON.stringify(outcome.value ?? null);
+	skipResult(storeResponse(db, { ...identity, responseJson }));
+	return outcome.value;
+}
+
+/** Resolves with the first call's response if `error` says that a call is a repeat, or else throws it. */
+export async function replayIfRepeated({ runTransaction }: System, error: unknown) {
+	if (!(error instanceof RepeatedCall)) throw error;
+	const firstCall = await isolated(runTransaction, error.orgId, (db) =>
+		db
+			.selectFrom("idempotencyKeys")
+			.select(["inputHash", "answer"])
+			.where((eb) => eb.and(error.identity))
+			.executeTakeFirst(),
+	);
+	// The key is missing if a sweep has deleted it since the conflict.
+	if (firstCall?.inputHash === error.inputHash) return firstCall.answer;
+	throw new Refusal(422, "key_reused", "This Idempotency-Key was used with different input.");
 }
 
 export async function sweepIdempotencyKeys({ ownerDb, clock }: System): Promise<void> {

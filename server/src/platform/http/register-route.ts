@@ -8,7 +8,7 @@ import { inSession } from "../isolation";
 import { forbidden, invalid, Refusal, signedOut } from "../refusal";
 import { requireModule } from "../require-module";
 import type { FileContent } from "./handler";
-import { once } from "./idempotency";
+import { once, replayIfRepeated } from "./idempotency";
 
 const successStatus = (route: Route) =>
 	route.creates ? 201 : (route.response ?? route.download) ? 200 : 204;
@@ -53,7 +53,7 @@ async function answer(system: System, { route, run }: Handler, request: FastifyR
 	// Read before the transaction opens, so that a slow upload holds no database connection.
 	const file = route.upload && (await readUpload(request));
 	// Input is judged after access, so that outsiders learn nothing from it.
-	const runWith = (context: object) => {
+	const runWith = async (context: object) => {
 		if (request.validationError) throw request.validationError;
 		if (route.upload && !file) throw invalid({ file: "Choose a file." });
 		const { params, query, body } = request;
@@ -101,7 +101,9 @@ export function registerRoute(app: FastifyInstance, system: System, handler: Han
 			done();
 		},
 		async handler(request, reply) {
-			const result = await answer(system, handler, request);
+			const result = await answer(system, handler, request).catch((error: unknown) =>
+				replayIfRepeated(system, error),
+			);
 			reply.code(successStatus(route)).header("cache-control", "no-store");
 			if (!route.download) return reply.send(route.response && result);
 			const { name, type, bytes } = result as FileContent;

@@ -1,6 +1,5 @@
 import cors from "@fastify/cors";
 import etag from "@fastify/etag";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
@@ -11,6 +10,8 @@ import {
 	serializerCompiler,
 	validatorCompiler,
 } from "fastify-type-provider-zod";
+import helmet from "helmet";
+import { z } from "zod";
 
 import type { System } from "../context";
 import { notFound, Refusal } from "../refusal";
@@ -25,6 +26,12 @@ declare module "fastify" {
 }
 
 const floodCallsPerMinute = 12_000;
+
+/** zod generates a faster parser for valid input, and explains invalid input as it otherwise would. */
+const compileSchema = <Definition extends { schema: z.ZodType }>(definition: Definition) => ({
+	...definition,
+	schema: z.compile(definition.schema),
+});
 
 function answerErrors(app: FastifyInstance, { modules }: System) {
 	const constraints = Object.fromEntries(
@@ -44,8 +51,8 @@ function answerErrors(app: FastifyInstance, { modules }: System) {
 
 /** Serves the routes of every module. */
 export async function serveModules(app: FastifyInstance, system: System): Promise<void> {
-	app.setValidatorCompiler(validatorCompiler);
-	app.setSerializerCompiler(serializerCompiler);
+	app.setValidatorCompiler<z.ZodType>((route) => validatorCompiler(compileSchema(route)));
+	app.setSerializerCompiler<z.ZodType>((route) => serializerCompiler(compileSchema(route)));
 	answerErrors(app, system);
 
 	app.decorateRequest("sessionId", null);
@@ -54,7 +61,11 @@ export async function serveModules(app: FastifyInstance, system: System): Promis
 		if (token) request.sessionId = await system.secrets.readAccessToken(token, system.clock());
 	});
 
-	await app.register(helmet);
+	// Not @fastify/helmet, which builds this middleware again for every call.
+	const setSecurityHeaders = helmet();
+	app.addHook("onRequest", (request, reply, done) => {
+		setSecurityHeaders(request.raw, reply.raw, () => done());
+	});
 	// Callers prove themselves with a bearer token and never a cookie, so any origin may ask.
 	await app.register(cors, {
 		methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],

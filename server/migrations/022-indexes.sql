@@ -1,0 +1,22 @@
+-- Row-level security hides the statistics of `roles`, so the planner overestimates members_with_duties
+-- and scans every member instead. It estimates these predicates as rare.
+do $$
+declare
+	role_name text;
+begin
+	foreach role_name in array '{approver,dispatcher,driver,service,guard,storekeeper,admin}'::text[] loop
+		execute format(
+			'create index %I on members (org_id, id) where active and %L = any (roles)',
+			role_name || '_holders', role_name);
+	end loop;
+end $$;
+
+create index car_requests_by_requester on requests (org_id, requester_id) where kind = 'car';
+
+-- Few requests are waiting, so their number can multiply long before a tenth of the table has changed.
+alter table requests set (autovacuum_analyze_scale_factor = 0.002);
+
+-- Lets a search read the first names without visiting the table, as long as vacuum keeps up.
+drop index supply_items_org_id_search_id_idx;
+create index listed_items_by_name on supply_items (org_id, search, id) include (category) where not archived;
+alter table supply_items set (autovacuum_vacuum_scale_factor = 0.002);
