@@ -6,11 +6,17 @@ declare
 begin
 	foreach role_name in array '{approver,dispatcher,driver,service,guard,storekeeper,admin}'::text[] loop
 		execute format(
-			'create index %I on members (org_id, id) where active and %L = any (roles)',
+			'create index %I on members (org_id, search, id) where %L = any (roles)',
 			role_name || '_holders', role_name);
 	end loop;
 end $$;
+drop index members_with_duties;
 
+-- The predicate of the view department_approvers.
+create index able_approvers on members (org_id, id)
+where active and auth_subject is not null and roles && '{approver,admin}';
+
+create index waiting_requests_by_kind on requests (org_id, kind) where waiting;
 create index car_requests_by_requester on requests (org_id, requester_id) where kind = 'car';
 
 -- Few requests are waiting, so their number can multiply long before a tenth of the table has changed.

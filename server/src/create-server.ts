@@ -55,6 +55,8 @@ const modules = [
 	announcementsModule,
 ];
 
+const callPoolSize = 16;
+
 /** Everything through which the server touches the outside world. */
 export interface ServerServices {
 	databaseUrl: string;
@@ -91,7 +93,7 @@ export async function createServer(services: ServerServices): Promise<Server> {
 	// Separate pools, so that a burst of mail and a burst of calls don't starve each other.
 	const callPool = createPool(databaseUrl, logDatabaseError, {
 		stream,
-		max: 16,
+		max: callPoolSize,
 		pipeline: true,
 		...callTimeouts,
 	});
@@ -107,7 +109,8 @@ export async function createServer(services: ServerServices): Promise<Server> {
 		secrets: await createSecrets(secretKey),
 	};
 	await serveModules(http, system);
-	const jobs = createJobs(system, queuePool, http.log);
+	const isBusy = () => callPool.totalCount - callPool.idleCount > callPoolSize / 4;
+	const jobs = createJobs(system, queuePool, http.log, isBusy);
 
 	async function close() {
 		// A connection whose call is in flight would otherwise stay open for 72 s after its reply.

@@ -54,6 +54,12 @@ export const callTimeouts = {
 	idle_in_transaction_session_timeout: 90_000,
 } satisfies pg.PoolConfig;
 
+/**
+ * Compiling a plan takes longer than any of our queries does. The default `random_page_cost` models
+ * a spinning disk, and makes a list scan all members to find the names on one page.
+ */
+export const plannerOptions = "-c jit=off -c random_page_cost=1.1";
+
 export function createPool(
 	databaseUrl: string,
 	onError: (error: Error) => void,
@@ -63,8 +69,7 @@ export function createPool(
 		connectionString: databaseUrl,
 		types,
 		connectionTimeoutMillis: 10_000,
-		// Compiling a plan takes longer than any of our queries does.
-		options: "-c jit=off",
+		options: plannerOptions,
 		...config,
 	});
 	// Without both listeners, a connection that dies takes the process with it.

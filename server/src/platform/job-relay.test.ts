@@ -1,5 +1,5 @@
 import { serverForThisFile } from "@purser/test";
-import { afterEach, expect, test, vi } from "vitest";
+import { afterEach, expect, test } from "vitest";
 
 import { relayStagedJobs, runJobRelay } from "./job-relay";
 
@@ -19,14 +19,14 @@ async function listQueuedJobNumbers() {
 	return jobs.map(({ flags }) => Number(Object.keys(flags)[0]));
 }
 
-/** Runs one iteration of the relay, during which the event loop reports `utilization`. */
-async function runRelayAt(utilization) {
-	vi.spyOn(performance, "eventLoopUtilization").mockReturnValue({ utilization });
-	await runJobRelay(server.system, AbortSignal.timeout(1), expect.unreachable);
-}
+const runRelayOnce = ({ isBusy }) =>
+	runJobRelay(server.system, {
+		signal: AbortSignal.timeout(1),
+		isServerBusy: () => isBusy,
+		onError: expect.unreachable,
+	});
 
 afterEach(async () => {
-	vi.restoreAllMocks();
 	await server.sql("delete from staged_jobs");
 	await server.sql("delete from graphile_worker._private_jobs");
 });
@@ -45,15 +45,15 @@ test("concurrent relays queue each job once", async () => {
 	expect(await listQueuedJobNumbers()).toHaveLength(500);
 });
 
-test("a server with spare time relays", async () => {
+test("an idle server relays", async () => {
 	await stageJobs(1);
-	await runRelayAt(0.5);
+	await runRelayOnce({ isBusy: false });
 	expect(await listQueuedJobNumbers()).toEqual([1]);
 });
 
-test("a saturated server leaves its jobs to the sweep", async () => {
+test("a busy server leaves its jobs to the sweep", async () => {
 	await stageJobs(1);
-	await runRelayAt(1);
+	await runRelayOnce({ isBusy: true });
 	expect(await listQueuedJobNumbers()).toEqual([]);
 	await server.jobs.sweep();
 	expect(await listQueuedJobNumbers()).toEqual([1]);

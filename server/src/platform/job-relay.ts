@@ -6,8 +6,6 @@ import type { System } from "./context";
 
 const intervalMs = 1000;
 const batchSize = 5000;
-/** Above this utilization of the event loop, jobs would delay API calls. */
-const maxUtilization = 0.9;
 
 /** Moves every staged job to graphile-worker's queue, in order. Servers may do so concurrently. */
 export async function relayStagedJobs({ ownerDb }: System): Promise<void> {
@@ -30,17 +28,21 @@ export async function relayStagedJobs({ ownerDb }: System): Promise<void> {
 	}
 }
 
-/** Relays each second until `signal` aborts. A saturated server leaves it to the next sweep. */
+interface RelayOptions {
+	signal: AbortSignal;
+	/** While it is true, jobs would delay API calls, so they are left to the next sweep. */
+	isServerBusy: () => boolean;
+	onError: (error: unknown) => void;
+}
+
+/** Relays each second until `signal` aborts. */
 export async function runJobRelay(
 	system: System,
-	signal: AbortSignal,
-	onError: (error: unknown) => void,
+	{ signal, isServerBusy, onError }: RelayOptions,
 ): Promise<void> {
 	while (!signal.aborted) {
-		const intervalStart = performance.eventLoopUtilization();
 		// An abort rejects the sleep, and the loop ends after one last relay.
 		await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
-		const { utilization } = performance.eventLoopUtilization(intervalStart);
-		if (utilization <= maxUtilization) await relayStagedJobs(system).catch(onError);
+		if (!isServerBusy()) await relayStagedJobs(system).catch(onError);
 	}
 }

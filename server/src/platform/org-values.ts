@@ -1,12 +1,23 @@
 import { tzOffset } from "@date-fns/tz";
 import { dayIn, decimalsProblem, inCurrency, type Org } from "@purser/contract";
+import { getUnixTime } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { OrgContext } from "./context";
 import { invalid } from "./refusal";
 
-export const todayIn = ({ org, now }: Pick<OrgContext, "org" | "now">): string =>
-	dayIn(org.timeZone, now);
+/** Intl is slow, and most calls ask for the day several times. A day starts on a whole second. */
+const latestDayByZone = new Map<string, { second: number; day: string }>();
+
+export function getToday({ org, now }: Pick<OrgContext, "org" | "now">): string {
+	const second = getUnixTime(now);
+	let latest = latestDayByZone.get(org.timeZone);
+	if (latest?.second !== second) {
+		latest = { second, day: dayIn(org.timeZone, now) };
+		latestDayByZone.set(org.timeZone, latest);
+	}
+	return latest.day;
+}
 
 /** When the organisation's clocks show this time on this day. */
 export function instantAt({ timeZone }: Pick<Org, "timeZone">, day: string, time = "00:00"): Date {

@@ -98,7 +98,7 @@ export async function listFeed(
 	const [afterPublishedAt, afterId] = readCursor(cursor) ?? ["", ""];
 	const rows = await selectFeedPage(
 		context,
-		{ ...getReader(context), searchText, afterPublishedAt, afterId, rowLimit: limit + 1 },
+		{ searchText, afterPublishedAt, afterId, rowLimit: limit + 1, ...getReader(context) },
 		{ hasSearch: searchText !== "", hasCursor: Boolean(cursor) },
 	);
 	const page = toPage(rows, limit, (row) => row.pagePosition);
@@ -161,7 +161,7 @@ const selectLatestUnread = statement((db, slots: Slots<Reader & { publishedAfter
 
 export async function readUnreadSummary(context: MemberContext): Promise<Home> {
 	const publishedAfter = subDays(context.now, daysOnHome).toISOString();
-	const [latest] = await selectLatestUnread(context.db, { ...getReader(context), publishedAfter });
+	const [latest] = await selectLatestUnread(context.db, { publishedAfter, ...getReader(context) });
 	if (!latest) return { unreadAnnouncements: 0, latestAnnouncement: null };
 	await recordDelivery(context, [latest]);
 	return { unreadAnnouncements: latest.unreadCount, latestAnnouncement: latest };

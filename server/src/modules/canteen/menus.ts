@@ -16,7 +16,7 @@ import {
 	type MemberContext,
 	type OrgContext,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 
 const selectMenus = ({ db, actor }: MemberContext) =>
@@ -44,7 +44,7 @@ export async function readMenu(context: MemberContext, id: string): Promise<Menu
 }
 
 export async function listMenus(context: MemberContext, query: QueryOf<Routes["listMenus"]>) {
-	const { from = todayIn(context), to = daysAfter(from, 6) } = query;
+	const { from = getToday(context), to = daysAfter(from, 6) } = query;
 	const matching = selectMenus(context).where("m.date", ">=", from).where("m.date", "<=", to);
 	const page = await paginate(matching, query, ["m.date", "m.mealOrder"]);
 	return { ...page, items: page.items.map((menu) => withCutOff(context, menu)) };

@@ -7,13 +7,13 @@ import {
 	type MemberContext,
 	type OrgContext,
 	taken,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { saveDishes } from "./dishes";
 import { listMenus, readMenu } from "./menus";
 
 function requireUpcoming(context: OrgContext, date: string, field = "date") {
-	if (date < todayIn(context)) throw invalid({ [field]: "Pick today or a later day." });
+	if (date < getToday(context)) throw invalid({ [field]: "Pick today or a later day." });
 }
 
 export async function publishMenu(
@@ -33,7 +33,7 @@ export async function publishMenu(
 async function lockUpcomingMenu(context: MemberContext, id: string) {
 	await context.db.selectFrom("menus").select("id").where("id", "=", id).forUpdate().execute();
 	const menu = await readMenu(context, id);
-	if (menu.date < todayIn(context))
+	if (menu.date < getToday(context))
 		throw conflict("served", "This meal has been served, so its menu can't change.");
 	return menu;
 }

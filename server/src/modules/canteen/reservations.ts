@@ -8,7 +8,7 @@ import {
 	type OrgContext,
 	type Slots,
 	statement,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { readMenu } from "./menus";
 
@@ -62,14 +62,14 @@ const selectReservationCount = statement(
 );
 
 export async function countReservations(context: MemberContext): Promise<Home> {
-	const values = { memberId: context.actor.id, today: todayIn(context) };
+	const values = { memberId: context.actor.id, today: getToday(context) };
 	const [home = {}] = await selectReservationCount(context.db, values);
 	return home;
 }
 
 export async function releaseReservations(context: OrgContext, memberId: string): Promise<void> {
 	const { db } = context;
-	const today = todayIn(context);
+	const today = getToday(context);
 	// Deleting updates the dishes' counts, and dishes are locked only after their menu.
 	await db
 		.selectFrom("menus")

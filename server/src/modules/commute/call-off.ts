@@ -1,7 +1,7 @@
 import { daysAfter } from "@purser/contract";
 import { sql } from "kysely";
 
-import { type OrgContext, todayIn } from "../../platform";
+import { type OrgContext, getToday } from "../../platform";
 import { notify } from "../notifications";
 import {
 	type Booking,
@@ -17,7 +17,7 @@ export const openSeatsOn = (context: OrgContext, routeId: string): Promise<Booki
 		context,
 		selectBookings(context.db)
 			.where("b.routeId", "=", routeId)
-			.where("b.date", ">=", daysAfter(todayIn(context), -1))
+			.where("b.date", ">=", daysAfter(getToday(context), -1))
 			.where(holdsSeat)
 			.where(isNotOver(context))
 			.where("closed.cancelReason", "is", null)

@@ -2,7 +2,13 @@ import { timingSafeEqual } from "node:crypto";
 
 import { type BoardingPass, daysAfter, passSlotMs } from "@purser/contract";
 
-import { type OrgContext, randomCode, readableCharacters, tidyCode, todayIn } from "../../platform";
+import {
+	type OrgContext,
+	randomCode,
+	readableCharacters,
+	tidyCode,
+	getToday,
+} from "../../platform";
 import { type Booking, readBookings, selectBookings } from "./booking-records";
 
 const prefixLength = 3;
@@ -60,7 +66,7 @@ async function findByShortCode(context: OrgContext, code: string) {
 	if (code.length !== shortCodeLength) return undefined;
 	const candidates = selectBookings(context.db)
 		.where("b.codePrefix", "=", code.slice(0, prefixLength))
-		.where("b.date", ">=", daysAfter(todayIn(context), -1));
+		.where("b.date", ">=", daysAfter(getToday(context), -1));
 	const slots = Array.from({ length: slotsRecognised }, (_, age) => slotAt(context.now) - age);
 	for (const booking of await readBookings(context, candidates)) {
 		const slot = slots.find((each) => shortCodeOf(context, booking, each) === code);

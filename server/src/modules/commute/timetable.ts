@@ -18,7 +18,7 @@ import {
 	matchesSearch,
 	type MemberContext,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { holdsSeat, readBookings, selectBookings } from "./booking-records";
 import { boardingDays, timingOf } from "./deadlines";
@@ -67,8 +67,8 @@ export async function runsOf(
 			key,
 		));
 		return {
-			...key,
 			id,
+			...key,
 			routeName: route.name,
 			departsAt,
 			state: runState({ cancelled: !!cancelReason || route.archived, ended: !!driverId }),
@@ -143,7 +143,7 @@ export const timetableHandlers = [
 			.where("r.id", "in", own)
 			.orderBy("r.sortName")
 			.execute();
-		const days = [-1, 0, 1].map((count) => daysAfter(todayIn(call), count));
+		const days = [-1, 0, 1].map((count) => daysAfter(getToday(call), count));
 		const open = (await runsOf(call, driven, days)).filter(({ state }) => !isRunClosed(state));
 		return onePage(open, (departsAt) => departsAt);
 	}),

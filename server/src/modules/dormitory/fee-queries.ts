@@ -15,7 +15,7 @@ import {
 	type MemberContext,
 	type OrgContext,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { amountOrZero } from "../accounts";
 import { buildMemberSearch } from "../people";
@@ -23,7 +23,7 @@ import { runsDormitory } from "./room-queries";
 
 /** The latest period whose due date has passed in the organisation's time zone. */
 export function getLatestOverduePeriod(context: OrgContext): string {
-	const today = todayIn(context);
+	const today = getToday(context);
 	const lastMonth = monthsAfter(monthOf(today), -1);
 	return today > feeDueOn(lastMonth) ? lastMonth : monthsAfter(lastMonth, -1);
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { dormRoomInput, type Routes } from "@purser/contract";
 import { sql } from "kysely";
 
-import { type Call, type OrgDb, todayIn } from "../../platform";
+import { type Call, type OrgDb, getToday } from "../../platform";
 import {
 	cells,
 	type Columns,
@@ -96,7 +96,7 @@ export const importRooms = (call: Call<Routes["importDormRooms"]>) =>
 		columns,
 		async plan(rows) {
 			const plan = await loadFloorPlan(call.db, { lockRooms: !call.query.dryRun });
-			return planRows(plan, rows, todayIn(call));
+			return planRows(plan, rows, getToday(call));
 		},
 		apply: (changes: Change[]) => writeChanges(call.db, changes),
 	});

@@ -14,7 +14,7 @@ import {
 	type MemberContext,
 	type OrgContext,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { buildMemberSearch } from "../people";
 
@@ -28,8 +28,8 @@ export const lastsBeyond = (day: string) =>
 /** The rest of a query over tonight's occupants, `m`, of `room`. */
 const fromOccupants = (context: OrgContext) => sql`
 	from dorm_stays stay join members m on m.id = stay.member_id
-	where stay.room_id = room.id and stay.move_in <= ${todayIn(context)}
-		and ${lastsBeyond(todayIn(context))}`;
+	where stay.room_id = room.id and stay.move_in <= ${getToday(context)}
+		and ${lastsBeyond(getToday(context))}`;
 
 function selectRooms(context: OrgContext) {
 	const inBuildings = context.db
@@ -71,7 +71,7 @@ export async function listRooms(context: MemberContext, query: QueryOf<Routes["l
 		.selectFrom("dormStays as stay")
 		.innerJoin("members as m", "m.id", "stay.memberId")
 		.select("stay.roomId")
-		.where(lastsBeyond(todayIn(context)))
+		.where(lastsBeyond(getToday(context)))
 		.where(await buildMemberSearch(context.db, "m.search", query.q));
 	const rooms = selectVisibleRooms(context)
 		.where("room.archived", "=", false)
@@ -89,7 +89,7 @@ export async function readOwnStay(context: MemberContext) {
 		.selectFrom("dormStays as stay")
 		.select(["roomId", "moveIn", "moveOut"])
 		.where("memberId", "=", context.actor.id)
-		.where(lastsBeyond(todayIn(context)))
+		.where(lastsBeyond(getToday(context)))
 		.orderBy("moveIn")
 		.executeTakeFirst();
 	if (!stay) return { stay: null };

@@ -8,7 +8,7 @@ import {
 	hasChanges,
 	type MemberContext,
 	type OrgContext,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { requireBuilding } from "../places";
 import { bedsProblem } from "./occupancy";
@@ -20,12 +20,12 @@ const usualBeds = 4;
 const staysFromToday = (context: OrgContext, roomId: string) =>
 	selectStays(context.db)
 		.where("stay.roomId", "=", roomId)
-		.where(lastsBeyond(todayIn(context)))
+		.where(lastsBeyond(getToday(context)))
 		.execute();
 
 /** Moves people in and out today, so that exactly these live in the room. */
 async function setOccupants(context: OrgContext, roomId: string, memberIds: readonly string[]) {
-	const today = todayIn(context);
+	const today = getToday(context);
 	const present = (await staysFromToday(context, roomId)).filter(({ moveIn }) => moveIn <= today);
 	await endStays(
 		context,
@@ -52,7 +52,7 @@ async function changeRoom(
 	if (occupantIds) await setOccupants(context, id, occupantIds);
 
 	const room = await readRoom(context, id);
-	const problem = bedsProblem(room.beds, await staysFromToday(context, id), todayIn(context));
+	const problem = bedsProblem(room.beds, await staysFromToday(context, id), getToday(context));
 	if (problem) throw conflict("room_full", problem, { beds: problem });
 	return room;
 }

@@ -12,7 +12,7 @@ import {
 	type OrgContext,
 	type OrgDb,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { refusalOf, residentsIn } from "./occupancy";
 import { lastsBeyond, readRoom } from "./room-queries";
@@ -59,7 +59,7 @@ export async function saveStay(context: OrgContext, input: StayInput, memberFiel
 		.where("id", "=", input.memberId)
 		.forNoKeyUpdate()
 		.executeTakeFirst();
-	const isOver = input.moveOut !== null && input.moveOut <= todayIn(context);
+	const isOver = input.moveOut !== null && input.moveOut <= getToday(context);
 	if (!member || !(member.active || isOver)) {
 		throw invalid({ [memberField]: "Only a current member can hold a bed." });
 	}
@@ -77,7 +77,7 @@ export async function saveStay(context: OrgContext, input: StayInput, memberFiel
 /** Ends these stays today. One that has had no night yet is deleted. */
 export async function endStays(context: OrgContext, stays: readonly DormStay[]): Promise<void> {
 	const { db } = context;
-	const today = todayIn(context);
+	const today = getToday(context);
 	const isListed = sql<boolean>`id = any (${stays.map(({ id }) => id)}::uuid[])`;
 	await db.deleteFrom("dormStays").where(isListed).where("moveIn", ">=", today).execute();
 	await db.updateTable("dormStays").set({ moveOut: today }).where(isListed).execute();
@@ -86,7 +86,7 @@ export async function endStays(context: OrgContext, stays: readonly DormStay[]):
 export async function freeBedsOf(context: OrgContext, memberId: string): Promise<void> {
 	const held = selectStays(context.db)
 		.where("stay.memberId", "=", memberId)
-		.where(lastsBeyond(todayIn(context)));
+		.where(lastsBeyond(getToday(context)));
 	await endStays(context, await held.execute());
 }
 
@@ -98,7 +98,7 @@ export const stayHandlers = [
 			.where("stay.roomId", "=", room.id)
 			.where(matchesSearch("m.search", query.q))
 			.$if(query.when !== undefined, (all) =>
-				all.where(lastsBeyond(todayIn(call)), "=", query.when === "fromToday"),
+				all.where(lastsBeyond(getToday(call)), "=", query.when === "fromToday"),
 			);
 		return paginate(stays, query, ["stay.moveIn", "stay.id"], "desc");
 	}),

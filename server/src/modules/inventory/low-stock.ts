@@ -15,7 +15,7 @@ import {
 	type OrgContext,
 	paginate,
 	statement,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { exportSheet } from "../../platform/spreadsheets";
 
@@ -25,14 +25,15 @@ const fewestDaysMeasured = 14;
 /** Recent use is that of this month and the two before, or since the item was first stocked. */
 function selectLowStock(context: OrgContext) {
 	const { db, org } = context;
-	const today = todayIn(context);
-	const since = `${monthsAfter(monthOf(today), -2)}-01`;
+	const today = getToday(context);
+	const months = [-2, -1, 0].map((offset) => `${monthsAfter(monthOf(today), offset)}-01`);
+	const [since] = months;
 	const low = sql<LowStockItem & { urgency: string }>`(
 		with item as (select * from supply_items where is_low),
 		recent as (
 			select subject_id as id, sum(qty) as used from supply_use
-			where scope_id = ${org.id} and grouped_by = 'item' and month >= ${since}
-				and subject_id in (select id from item)
+			where scope_id = ${org.id} and grouped_by = 'item' and month = any (${months})
+				and subject_id = any (array(select id from item))
 			group by subject_id having sum(qty) > 0)
 		select item.*, days_of_cover, suggested_qty, suggested_qty * unit_cost as suggested_cost,
 			coalesce(lpad(days_of_cover::text, 12, '0'), 'unused') || search as urgency

@@ -7,12 +7,12 @@ import {
 } from "@purser/contract";
 import { sql } from "kysely";
 
-import { invalid, type MemberContext, notFound, todayIn } from "../../platform";
+import { invalid, type MemberContext, notFound, getToday } from "../../platform";
 
 export type ReportCall = MemberContext & { query: SupplyReportQuery };
 
 function periodOf(call: ReportCall) {
-	const { to = monthOf(todayIn(call)), from = monthsAfter(to, -11) } = call.query;
+	const { to = monthOf(getToday(call)), from = monthsAfter(to, -11) } = call.query;
 	if (from > to) throw invalid({ to: "The last month can't be before the first." });
 	if (monthsAfter(from, maxSupplyReportMonths) <= to) {
 		throw invalid({ to: `A report covers at most ${maxSupplyReportMonths} months.` });

@@ -21,7 +21,8 @@ const selectDepartments = (db: OrgDb) =>
 		.leftJoin("members as approver", "approver.id", "d.approverId")
 		.select(["d.id", "d.name", "d.approverId", "approver.name as approverName"])
 		.select([
-			sql<boolean>`exists (select from department_approvers where department_id = d.id)`.as(
+			// Not EXISTS, which the planner answers by scanning every member.
+			sql<boolean>`(select count(*) > 0 from department_approvers where department_id = d.id)`.as(
 				"approverCanAct",
 			),
 			sql<number>`(select count(*) from members where department_id = d.id and active)`.as(

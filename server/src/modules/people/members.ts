@@ -38,8 +38,10 @@ const statusConditions = {
 function buildRoleCondition(role: Role = "employee") {
 	if (role === "employee") return sql<boolean>`true`;
 	const qualifyingRoles = roles.filter((candidate) => actsAs({ roles: [candidate] }, role));
-	// The first term matches the partial index `members_with_duties`.
-	return sql<boolean>`m.roles <> '{employee}' and m.roles && ${qualifyingRoles}`;
+	// A literal role matches the predicate of its partial index, such as admin_holders.
+	const conditions = qualifyingRoles.map((each) => sql`${sql.lit(each)} = any (roles)`);
+	// The subquery keeps the planner from reading all members in name order.
+	return sql<boolean>`m.id = any (array(select id from members where ${sql.join(conditions, sql` or `)}))`;
 }
 
 export async function listMembers(

@@ -8,7 +8,7 @@ export const holdersOf = (db: OrgDb, role: Exclude<Role, "employee">) =>
 	db
 		.selectFrom("members as holder")
 		.select("holder.id")
-		// The first two conditions are the predicate of the role's partial index, such as admin_holders.
+		// The literal role matches the predicate of its partial index, such as admin_holders.
 		.where(
 			sql<boolean>`holder.active and ${sql.lit(role)} = any (holder.roles) and holder.auth_subject is not null`,
 		);

@@ -63,7 +63,7 @@ const selectRequest = defineStatementVariants(
 export async function readRequest(context: MemberContext, id: string) {
 	const [row] = await selectRequest(
 		context,
-		{ ...getCallerFacts(context), id },
+		{ id, ...getCallerFacts(context) },
 		context.actor.roles,
 	);
 	const request = found(row, "request");
@@ -71,7 +71,7 @@ export async function readRequest(context: MemberContext, id: string) {
 	const tookPart = request.timeline.some((entry) => entry.actorId === context.actor.id);
 	if (parties.length === 0 && !tookPart) throw notFound("request");
 	requireModule(context, workflows[request.kind].module);
-	return { ...request, parties };
+	return { parties, ...request };
 }
 
 /** With `known`, the kind's own fields are read in the same round trip as the request. */
@@ -89,11 +89,11 @@ export async function requestDetail(
 	]);
 	const kind = kindNamed(context, request.kind);
 	return {
-		...request,
-		...own,
 		rejectReason: request.timeline.find((entry) => entry.action === "reject")?.note ?? null,
 		actions: openActions(workflows[request.kind], request.status, request.parties).filter(
 			(action) => kind.offers?.(own as never, action) ?? true,
 		),
+		...request,
+		...own,
 	} as RequestDetail;
 }

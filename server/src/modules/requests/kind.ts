@@ -72,11 +72,17 @@ declare module "../../platform/context" {
 	}
 }
 
-export const registeredKinds = ({ modules }: BuildContext): AnyRequestKind[] =>
-	modules.flatMap((module) => module.requestKinds ?? []);
+const kindsByModules = new WeakMap<BuildContext["modules"], readonly AnyRequestKind[]>();
+
+export function listRegisteredKinds({ modules }: BuildContext): readonly AnyRequestKind[] {
+	const kinds =
+		kindsByModules.get(modules) ?? modules.flatMap((module) => module.requestKinds ?? []);
+	kindsByModules.set(modules, kinds);
+	return kinds;
+}
 
 export function kindNamed(context: BuildContext, name: RequestKindName): AnyRequestKind {
-	const kind = registeredKinds(context).find((candidate) => candidate.name === name);
+	const kind = listRegisteredKinds(context).find((candidate) => candidate.name === name);
 	if (!kind) throw new Error(`No module registers ${name} requests.`);
 	return kind;
 }

@@ -21,7 +21,7 @@ import {
 	type Slots,
 	toPage,
 } from "../../platform";
-import { registeredKinds } from "./kind";
+import { listRegisteredKinds } from "./kind";
 import { buildPartyCondition } from "./parties";
 import { type CallerFacts, getCallerFacts, type CallerScope, createCallerScope } from "./routing";
 
@@ -47,21 +47,30 @@ const getCallerVariant = ({ actor, org }: MemberContext): CallerVariant => ({
 });
 
 const getEnabledKinds = (context: BuildContext, { enabledModules }: CallerVariant) =>
-	registeredKinds(context).filter(({ name }) => enabledModules.includes(workflows[name].module));
+	listRegisteredKinds(context).filter(({ name }) =>
+		enabledModules.includes(workflows[name].module),
+	);
 
 type Kinds = ReturnType<typeof getEnabledKinds>;
 
 function isTodo(caller: CallerScope, kinds: Kinds) {
-	const openSteps = kinds.flatMap((kind) =>
-		workflows[kind.name].steps
-			.filter((step) => step.todo)
-			.map(
-				(step) => sql<boolean>`r.kind = ${sql.lit(kind.name)}
-					and r.status in (${sql.join(step.from.map((status) => sql.lit(status)))})
-					and ${joinWithOr(step.by.map((party) => buildPartyCondition(caller, kind, party)))}`,
-			),
+	// Grouped by party, because PostgreSQL initializes every copy of a party's subqueries on each call.
+	const groups = new Map<string, { isParty: Expression<SqlBool>; states: Expression<SqlBool>[] }>();
+	for (const kind of kinds) {
+		for (const step of workflows[kind.name].steps.filter(({ todo }) => todo)) {
+			const isInState = sql<boolean>`r.kind = ${sql.lit(kind.name)}
+				and r.status in (${sql.join(step.from.map((status) => sql.lit(status)))})`;
+			for (const party of step.by) {
+				const groupKey = kind.parties?.[party] ? `${kind.name} ${party}` : party;
+				const states = [...(groups.get(groupKey)?.states ?? []), isInState];
+				groups.set(groupKey, { isParty: buildPartyCondition(caller, kind, party), states });
+			}
+		}
+	}
+	const conditions = [...groups.values()].map(
+		({ isParty, states }) => sql<boolean>`${joinWithOr(states)} and (${isParty})`,
 	);
-	return sql<boolean>`r.waiting and ${joinWithOr(openSteps)}`;
+	return sql<boolean>`r.waiting and ${joinWithOr(conditions)}`;
 }
 
 function isMine(caller: CallerScope, kinds: Kinds) {
@@ -117,14 +126,14 @@ export async function listRequests(context: MemberContext, query: QueryOf<Routes
 	const [afterCreatedAt, afterId] = readCursor(cursor) ?? ["", ""];
 	const rows = await selectRequestPage(
 		context,
-		{ ...getCallerFacts(context), searchText, afterCreatedAt, afterId, rowLimit: limit + 1 },
+		{ searchText, afterCreatedAt, afterId, rowLimit: limit + 1, ...getCallerFacts(context) },
 		{
-			...getCallerVariant(context),
 			view,
 			kind,
 			status,
 			hasSearch: searchText !== "",
 			hasCursor: Boolean(cursor),
+			...getCallerVariant(context),
 		},
 	);
 	return toPage(rows, limit, (row) => row.pagePosition);

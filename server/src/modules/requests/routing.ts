@@ -6,7 +6,7 @@ import {
 	type OrgContext,
 	type OrgDb,
 	type Slots,
-	todayIn,
+	getToday,
 	type ValueOrSlot,
 } from "../../platform";
 import { holdersOf } from "../people";
@@ -23,7 +23,7 @@ const standInsOn = (day: string | Expression<string>) => sql`
 /** The caller's values in a cached statement. */
 export const getCallerFacts = (context: MemberContext) => ({
 	callerId: context.actor.id,
-	today: todayIn(context),
+	today: getToday(context),
 });
 export type CallerFacts = ReturnType<typeof getCallerFacts>;
 
@@ -89,7 +89,7 @@ export const selectDeciders = (
 export const selectCurrentDeciders = (
 	context: OrgContext,
 	request: { id: string; requesterId: string },
-) => selectDeciders(context.db, request, todayIn(context));
+) => selectDeciders(context.db, request, getToday(context));
 
 export async function whoDecides(
 	context: MemberContext,
@@ -101,7 +101,7 @@ export async function whoDecides(
 		.select(
 			sql<
 				string | null
-			>`(select s.name ${standInsOn(todayIn(context))} and s.member_id = a.id and s.id <> ${actor.id})`.as(
+			>`(select s.name ${standInsOn(getToday(context))} and s.member_id = a.id and s.id <> ${actor.id})`.as(
 				"standInName",
 			),
 		)

@@ -7,7 +7,7 @@ import {
 } from "@purser/contract";
 import { sql } from "kysely";
 
-import { defineStatementVariants, type OrgContext, type Slots, todayIn } from "../../platform";
+import { defineStatementVariants, type OrgContext, type Slots, getToday } from "../../platform";
 import { buildNotifyQuery, getSender, type Sender } from "../notifications";
 import { holdersOf } from "../people";
 import type { RequestRecord } from "./kind";
@@ -94,14 +94,14 @@ export async function notifyOfStep(
 	if (nextParties.length === 0 && !outcome) return;
 
 	const values = {
-		...getSender(context),
 		id,
 		requesterId,
-		today: todayIn(context),
+		today: getToday(context),
 		todoSubject: `${number} needs you`,
 		todoText: `${requesterName}: ${title}\n\nIt is under Requests, in your To do list.`,
 		newsSubject: `${number} ${outcome}`,
 		newsText: [`${number} (${title}) ${outcome}.`, event.note].filter(Boolean).join("\n\n"),
+		...getSender(context),
 	};
 	await enqueueStepMail(context, values, { nextParties, hasNews: Boolean(outcome) });
 }

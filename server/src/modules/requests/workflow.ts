@@ -22,7 +22,7 @@ import {
 	statement,
 } from "../../platform";
 import { readRequest, requestDetail } from "./detail";
-import { kindNamed, registeredKinds, type RequestRecord } from "./kind";
+import { kindNamed, listRegisteredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
 import { notifyOfStep } from "./step-mail";
 
@@ -117,7 +117,7 @@ async function lockWhatComesFirst(
 	action: RequestAction,
 	body: object,
 ) {
-	for (const kind of registeredKinds(context))
+	for (const kind of listRegisteredKinds(context))
 		await kind.lockFirst?.[action]?.(context, id, body as never);
 }
 

@@ -39,8 +39,8 @@ export async function describeSupplyRequest(context: MemberContext, request: Des
 		reason,
 		pickupCode: isCollecting ? pickupCode : null,
 		lines: lines.map((line) => ({
-			...line,
 			recentQty: recent ? (recent.get(line.itemId) ?? 0) : null,
+			...line,
 		})),
 	};
 }

@@ -1,7 +1,7 @@
 import { daysAfter, routes, stockHistoryDays } from "@purser/contract";
 import { sql } from "kysely";
 
-import { handle, instantAt, type OrgContext, type OrgDb, paginate, todayIn } from "../../platform";
+import { handle, instantAt, type OrgContext, type OrgDb, paginate, getToday } from "../../platform";
 import { readItem } from "./items";
 
 export const selectMovements = (db: OrgDb, itemId: string) =>
@@ -30,7 +30,7 @@ export const isReversed = sql<boolean>`(select count(*) > 0 from stock_movements
 
 async function closingStock(context: OrgContext, itemId: string) {
 	const { db, org } = context;
-	const today = todayIn(context);
+	const today = getToday(context);
 	const days = Array.from({ length: stockHistoryDays }, (_, n) =>
 		daysAfter(today, n + 1 - stockHistoryDays),
 	);

@@ -54,7 +54,7 @@ async function addPoints(call: Call<Routes["addTripPoints"]>) {
 	if (!before.last || firstPoint.at > before.last.at) {
 		assertAcceptsPoints(trip, points.length);
 		const measurement = await toMeasurement(points.reduce(extendMileage, before));
-		return summaryOf(await appendBatch(db, points, measurement));
+		return summaryOf(appendBatch(db, trip, points, measurement));
 	}
 
 	// A repeated batch succeeds even on a sealed trip. A refusal rolls the merge back.

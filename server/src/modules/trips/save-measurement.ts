@@ -1,7 +1,7 @@
 import { type Fix, kilometresOf, lowSignalPctOf, type Mileage, type Trace } from "@purser/contract";
 import { sql } from "kysely";
 
-import { found, type OrgDb, type Slots, statement } from "../../platform";
+import { found, type OrgDb, skipResult, type Slots, statement } from "../../platform";
 import { type BatchValues, buildBatchInsert, toBatchValues } from "./point-batches";
 import type { TripRow } from "./tables";
 
@@ -14,23 +14,33 @@ export interface Measurement {
 	endPlace: string | null;
 }
 
-type MeasurementValues = ReturnType<typeof toMeasurementValues>;
-
-function toMeasurementValues({ mileage, trace, ...tripAndPlaces }: Measurement) {
-	const gaps = mileage.gaps.map(({ from, to, metres }) => ({
-		from: new Date(from),
-		to: new Date(to),
-		km: kilometresOf(metres),
-	}));
-	return {
-		...tripAndPlaces,
-		mileageJson: JSON.stringify(mileage),
-		traceJson: trace && JSON.stringify(trace),
-		gapsJson: JSON.stringify(gaps),
-		distanceKm: kilometresOf(mileage.metres),
+/** The trip's columns as they read once `measurement` is saved. */
+const toTripColumns = ({ mileage, startPlace, endPlace }: Measurement) =>
+	({
+		startPlace,
+		endPlace,
+		distanceKm: String(kilometresOf(mileage.metres)),
 		lowSignalPct: lowSignalPctOf(mileage),
 		pointCount: mileage.points,
 		gapCount: mileage.gapCount,
+		gaps: mileage.gaps.map(({ from, to, metres }) => ({
+			from: new Date(from).toISOString(),
+			to: new Date(to).toISOString(),
+			km: kilometresOf(metres),
+		})),
+	}) satisfies Partial<TripRow>;
+
+type MeasurementValues = ReturnType<typeof toMeasurementValues>;
+
+function toMeasurementValues(measurement: Measurement) {
+	const { tripId, mileage, trace } = measurement;
+	const columns = toTripColumns(measurement);
+	return {
+		tripId,
+		...columns,
+		mileageJson: JSON.stringify(mileage),
+		traceJson: trace && JSON.stringify(trace),
+		gapsJson: JSON.stringify(columns.gaps),
 	};
 }
 
@@ -48,14 +58,14 @@ const buildTripUpdate = (values: Slots<MeasurementValues>) => sql`
 		gaps = ${values.gapsJson},
 		start_place = ${values.startPlace},
 		end_place = ${values.endPlace}
-	where id = ${values.tripId}
-	returning *`;
+	where id = ${values.tripId}`;
 
 const writeMeasurement = statement<MeasurementValues, TripRow>(
-	(_db, values) => sql`with mileage as (${buildMileageUpsert(values)}) ${buildTripUpdate(values)}`,
+	(_db, values) =>
+		sql`with mileage as (${buildMileageUpsert(values)}) ${buildTripUpdate(values)} returning *`,
 );
 
-const writeBatchAndMeasurement = statement<BatchValues & MeasurementValues, TripRow>(
+const writeBatchAndMeasurement = statement<BatchValues & MeasurementValues, unknown>(
 	(_db, values) => sql`
 		with batch as (${buildBatchInsert(values)}), mileage as (${buildMileageUpsert(values)})
 		${buildTripUpdate(values)}`,
@@ -67,15 +77,14 @@ export async function saveMeasurement(db: OrgDb, measurement: Measurement): Prom
 	return found(trip, "trip");
 }
 
-/** Like `saveMeasurement`, and stores `points` as the trip's last batch in the same round trip. */
-export async function appendBatch(
+/** Like `saveMeasurement`, and stores `points` as the trip's last batch. It travels with the COMMIT. */
+export function appendBatch(
 	db: OrgDb,
+	trip: TripRow,
 	points: Fix[],
 	measurement: Measurement,
-): Promise<TripRow> {
-	const [trip] = await writeBatchAndMeasurement(db, {
-		...toBatchValues(measurement.tripId, points),
-		...toMeasurementValues(measurement),
-	});
-	return found(trip, "trip");
+): TripRow {
+	const values = Object.assign(toBatchValues(trip.id, points), toMeasurementValues(measurement));
+	skipResult(writeBatchAndMeasurement(db, values));
+	return { ...trip, ...toTripColumns(measurement) };
 }

@@ -17,11 +17,11 @@ export function summaryOf(trip: TripRow): TripSummary {
 		endMissing: trip.status !== "active" && !trip.sealed,
 	};
 	return {
+		autoEnded: flagged.autoEnded,
 		...trip,
 		distanceKm: Number(trip.distanceKm),
 		startAddress: trip.startAddress ?? trip.startPlace ?? "",
 		endAddress: trip.endAddress ?? trip.endPlace ?? "",
-		autoEnded: flagged.autoEnded,
 		flags: (Object.keys(flagged) as TripFlag[]).filter((flag) => flagged[flag]),
 	};
 }

@@ -17,7 +17,7 @@ import {
 	instantAt,
 	type MemberContext,
 	paginate,
-	todayIn,
+	getToday,
 } from "../../platform";
 import { exportSheet } from "../../platform/spreadsheets";
 import { selectVouchers, voucherOf } from "./vouchers";
@@ -42,7 +42,7 @@ const sumsByType = sql<Partial<Record<ExpenseType, string>> | null>`(
 	) sums)`;
 
 async function exportVouchers(call: Call<Routes["exportVouchers"]>) {
-	const { month = monthOf(todayIn(call)) } = call.query;
+	const { month = monthOf(getToday(call)) } = call.query;
 	const found = await vouchersIn(call, month)
 		.select(sumsByType.as("sums"))
 		.orderBy("v.createdAt")
@@ -79,7 +79,7 @@ async function exportVouchers(call: Call<Routes["exportVouchers"]>) {
 
 export const monthHandlers = [
 	handle(routes.listVouchers, async (call) => {
-		const { month = monthOf(todayIn(call)) } = call.query;
+		const { month = monthOf(getToday(call)) } = call.query;
 		const page = await paginate(
 			vouchersIn(call, month),
 			call.query,

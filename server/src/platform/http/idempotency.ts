@@ -77,7 +77,7 @@ export async function once<Result>(
 		.update(file?.bytes ?? "")
 		.digest("base64url");
 	const [insertion, outcome] = await Promise.allSettled([
-		insertKey(db, { ...identity, inputHash, now }),
+		insertKey(db, { inputHash, now, ...identity }),
 		work(),
 	]);
 	if (insertion.status === "rejected") {
@@ -87,7 +87,7 @@ export async function once<Result>(
 	if (outcome.status === "rejected") throw outcome.reason;
 
 	const responseJson = JSON.stringify(outcome.value ?? null);
-	skipResult(storeResponse(db, { ...identity, responseJson }));
+	skipResult(storeResponse(db, { responseJson, ...identity }));
 	return outcome.value;
 }
 

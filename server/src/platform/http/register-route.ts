@@ -57,7 +57,7 @@ async function answer(system: System, { route, run }: Handler, request: FastifyR
 		if (request.validationError) throw request.validationError;
 		if (route.upload && !file) throw invalid({ file: "Choose a file." });
 		const { params, query, body } = request;
-		return run({ ...context, params, query, body, file } as never);
+		return run({ params, query, body, file, ...context } as never);
 	};
 
 	if (route.access === "public") return runWith({ system, ip: request.ip });

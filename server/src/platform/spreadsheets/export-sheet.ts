@@ -3,7 +3,7 @@ import Papa from "papaparse";
 
 import type { OrgContext } from "../context";
 import type { FileContent } from "../http/handler";
-import { todayIn } from "../org-values";
+import { getToday } from "../org-values";
 import { escapeCsvText, escapeWorkbookText } from "./formulas";
 import { inTurns } from "./in-turns";
 import { writeWorkbook } from "./workbook";
@@ -64,7 +64,7 @@ export async function exportSheet<Item>(
 ): Promise<FileContent> {
 	const { format } = call.query;
 	return {
-		name: `${name}-${todayIn(call)}.${format}`,
+		name: `${name}-${getToday(call)}.${format}`,
 		type: format === "csv" ? `${sheetTypes.csv}; charset=utf-8` : sheetTypes.xlsx,
 		bytes: await (format === "csv" ? toCsv : toWorkbook)(items, columns),
 	};
