@@ -12,6 +12,7 @@ export { EmptyState } from "./feedback/empty-state.component";
 export { showDone, showFailure } from "./feedback/flash.component";
 export { Notice } from "./feedback/notice.component";
 export { Pending } from "./feedback/skeleton.component";
+export { createResolver } from "./forms/create-resolver";
 export { FieldNote } from "./forms/field-frame.component";
 export { FormProblem } from "./forms/form-problem.component";
 export { ChoiceField, Picker } from "./forms/picker-field.component";

@@ -11,9 +11,16 @@ const titleWidths = ["70%", "50%", "80%", "60%"] as const;
 
 /** What stands in for data that isn't here: grey rows while it loads, or the failure with Retry. */
 export function Pending({ query }: { query: Pick<Query<unknown>, "failure" | "reload"> }) {
+	return query.failure ? (
+		<ErrorState failure={query.failure} onRetry={query.reload} />
+	) : (
+		<Skeleton />
+	);
+}
+
+export function Skeleton() {
 	const { t } = useTranslation();
 	const styles = useStyleSheet(themedStyles);
-	if (query.failure) return <ErrorState failure={query.failure} onRetry={query.reload} />;
 	return (
 		<View accessible role="progressbar" aria-label={t("loading")} style={styles.page}>
 			<RowCard>

@@ -1,6 +1,6 @@
 import { maxSearchLength } from "@purser/contract";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
@@ -9,11 +9,11 @@ import { IconButton } from "../basics/button.component";
 import { Icon } from "../basics/icon.component";
 import { inputText } from "./field-frame.component";
 
-const typingPauseMs = 100;
+const minSearchIntervalMs = 150;
 
 export interface Search {
 	placeholder: string;
-	/** The words to ask the server for, once typing has paused. */
+	/** The words to ask the server for. They follow the typing, throttled. */
 	q: string;
 	setQ: (q: string) => void;
 	autoFocus?: boolean;
@@ -30,10 +30,20 @@ export function SearchField({ search: { placeholder, q, setQ, autoFocus } }: { s
 	const colors = useColors();
 	// Kept here, so that a keystroke redraws the field and not the list.
 	const [typed, setTyped] = useState(q);
+	const lastSearchTime = useRef(-Infinity);
 	useEffect(() => {
-		const pause = setTimeout(() => setQ(typed.trim()), typingPauseMs);
-		return () => clearTimeout(pause);
-	}, [typed, setQ]);
+		const words = typed.trim();
+		if (words === q) return;
+		const delayMs = lastSearchTime.current + minSearchIntervalMs - performance.now();
+		const timer = setTimeout(
+			() => {
+				lastSearchTime.current = performance.now();
+				setQ(words);
+			},
+			Math.max(0, delayMs),
+		);
+		return () => clearTimeout(timer);
+	}, [typed, q, setQ]);
 
 	return (
 		<View style={styles.field}>

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { AddressOf, InputOf, Route } from "@purser/contract";
 import { useEffect, useRef, useState } from "react";
 import {
@@ -14,6 +13,7 @@ import { z } from "zod";
 import { type Failure, isPassing } from "../../services/api/failure";
 import { type ActionOptions, useAction } from "../../store/use-action";
 import { failureText, translateMessage } from "../feedback/failure-text";
+import { createResolver } from "./create-resolver";
 
 /** What a submit button, a form screen or a form sheet needs to know. */
 export interface FormStatus {
@@ -53,7 +53,7 @@ export function useRouteForm<R extends Route>(
 	const schema = (route.body ?? z.object({})) as z.ZodType<Values, Values>;
 	const fields = useForm<Values>({
 		defaultValues: defaults,
-		resolver: zodResolver(schema, undefined, { raw: true }),
+		resolver: createResolver(schema),
 	});
 	const [shownFields] = useState(() => new Set<string>());
 	const [problem, setProblem] = useState<FormStatus["problem"]>();

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleService, useStyleSheet } from "@ui-kitten/components";
-import { type ReactElement, type ReactNode, useCallback } from "react";
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
@@ -8,7 +8,7 @@ import { contentColumn, screenEdge, useColors } from "../../app/app-theme";
 import type { ListQuery } from "../../store/queries";
 import { cardSurface, Divider } from "../basics/card.component";
 import { EmptyState, type EmptyStateProps } from "../feedback/empty-state.component";
-import { Pending } from "../feedback/skeleton.component";
+import { Pending, Skeleton } from "../feedback/skeleton.component";
 import { type Search, SearchField } from "../forms/search-field.component";
 import { ItemCountContext, ListCell } from "./list-cell.component";
 import { usePullToRefresh } from "./use-pull-to-refresh";
@@ -39,6 +39,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 	const refreshControl = usePullToRefresh(list);
 	const items = list.data;
 	const itemCount = items?.length;
+	// Rows mount in a background render, so that they never delay a screen's first frame.
+	const canMountRows = useDeferredValue(items !== undefined, false);
 
 	// FlashList re-renders every mounted cell when this function changes.
 	const renderCell = useCallback(
@@ -78,6 +80,8 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 				) : (
 					<EmptyState {...empty} />
 				)
+			) : !canMountRows ? (
+				<Skeleton />
 			) : (
 				<FlashList
 					tabIndex={0}

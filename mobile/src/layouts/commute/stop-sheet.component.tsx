@@ -1,11 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type BusStop, busStop, position, routes } from "@purser/contract";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { ConfirmSheet, RecordField, TextField } from "../../components";
+import { ConfirmSheet, createResolver, RecordField, TextField } from "../../components";
 import { PositionField } from "../../components/maps";
 
 const stopValues = z.object({
@@ -26,7 +25,7 @@ export function StopSheet({ stop, onDone, onClose }: StopSheetProps) {
 	const [shownFields] = useState(() => new Set<string>());
 	const fields = useForm<z.input<typeof stopValues>>({
 		defaultValues: { name: stop?.name ?? "", position: stop ?? null },
-		resolver: zodResolver(stopValues),
+		resolver: createResolver(stopValues),
 	});
 	const form = { fields, shownFields };
 	const submit = fields.handleSubmit((values) => {

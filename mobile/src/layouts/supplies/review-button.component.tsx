@@ -2,10 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components";
 import { useStackNavigation } from "../../navigation/stack-params";
+import { cart } from "../../store/cart";
+import { useAppSelector } from "../../store/store";
 
-export function ReviewButton({ count }: { count: number }) {
+export function ReviewButton() {
 	const { t } = useTranslation("supplies");
 	const navigation = useStackNavigation();
+	const count = useAppSelector((state) => cart.select(state).lines.length);
 	return (
 		<Button
 			icon="cart-outline"

@@ -1,5 +1,5 @@
 import { actsAs, routes, supplyCategories, type SupplyCategory } from "@purser/contract";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListScreen, TopTabs, useSearch } from "../../components";
@@ -7,7 +7,7 @@ import { CatalogRow } from "../../layouts/supplies/item-row.component";
 import { PastRequests } from "../../layouts/supplies/past-requests.component";
 import { ReviewButton } from "../../layouts/supplies/review-button.component";
 import { useEmptyCatalog } from "../../layouts/supplies/use-empty-catalog";
-import type { SceneProps } from "../../navigation/stack-params";
+import { useStackNavigation } from "../../navigation/stack-params";
 import { cart, type LineItem } from "../../store/cart";
 import { useList } from "../../store/queries";
 import { useMembership } from "../../store/session";
@@ -16,14 +16,20 @@ import { useAppSelector } from "../../store/store";
 // A stable function, so that a change to the cart doesn't re-render the list's cells.
 const renderCatalogRow = (item: LineItem) => <CatalogRow item={item} />;
 
-export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
+export function CatalogScene() {
+	const isCartEmpty = useAppSelector((state) => cart.select(state).lines.length === 0);
+	// Deferred, so that the tapped row updates before the footer mounts and the list is laid out again.
+	return <Catalog isCartEmpty={useDeferredValue(isCartEmpty)} />;
+}
+
+const Catalog = memo(function Catalog({ isCartEmpty }: { isCartEmpty: boolean }) {
+	const navigation = useStackNavigation();
 	const { t } = useTranslation("supplies");
 	const keepsStore = actsAs(useMembership().member, "storekeeper");
 	const [category, setCategory] = useState<SupplyCategory>();
 	const search = useSearch(t("search"));
 	const list = useList(routes.listSupplyItems, { query: { category, q: search.q } });
 	const emptyState = useEmptyCatalog(category);
-	const count = useAppSelector((state) => cart.select(state).lines.length);
 	const lastRequest = useList(routes.listRequests, {
 		query: { view: "mine", kind: "supply", limit: 1 },
 	}).data?.[0];
@@ -55,7 +61,7 @@ export function CatalogScene({ navigation }: SceneProps<"Catalog">) {
 			header={lastRequest && !search.q && <PastRequests last={lastRequest} />}
 			renderItem={renderCatalogRow}
 			empty={emptyState}
-			footer={count > 0 && <ReviewButton count={count} />}
+			footer={!isCartEmpty && <ReviewButton />}
 		/>
 	);
-}
+});

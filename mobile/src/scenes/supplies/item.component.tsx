@@ -25,10 +25,8 @@ import {
 import { ItemSummary } from "../../layouts/supplies/item-summary.component";
 import { ReviewButton } from "../../layouts/supplies/review-button.component";
 import { type SceneProps, useOpen, useStackNavigation } from "../../navigation/stack-params";
-import { cart } from "../../store/cart";
 import { type Query, useRecord } from "../../store/queries";
 import { useMembership } from "../../store/session";
-import { useAppSelector } from "../../store/store";
 import { useAction } from "../../store/use-action";
 
 function RestoreButton({ id }: { id: string }) {
@@ -52,7 +50,6 @@ function ItemDetail({ item, query }: { item: SupplyItem; query: Query<unknown> }
 	const keepsStore = actsAs(useMembership().member, "storekeeper");
 	const printer = usePrintLabels();
 	const line = useCartLine(item);
-	const linesInCart = useAppSelector((state) => cart.select(state).lines.length);
 	const [sheet, setSheet] = useState<"menu" | "archive">();
 	const closeSheet = () => setSheet(undefined);
 	const { id, name } = item;
@@ -78,7 +75,7 @@ function ItemDetail({ item, query }: { item: SupplyItem; query: Query<unknown> }
 			/>
 		</ButtonRow>
 	) : line.qty > 0 || line.full ? (
-		<ReviewButton count={linesInCart} />
+		<ReviewButton />
 	) : (
 		<Button {...add} disabled={!mayAdd} />
 	);
