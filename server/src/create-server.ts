@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 
 import { authModule } from "./modules/auth";
@@ -94,6 +95,8 @@ export async function createServer(services: ServerServices): Promise<Server> {
 	const callPool = createPool(databaseUrl, logDatabaseError, {
 		stream,
 		max: callPoolSize,
+		// A new connection has to plan every statement again, so idle ones stay open for the next burst.
+		idleTimeoutMillis: millisecondsInHour,
 		pipeline: true,
 		...callTimeouts,
 	});

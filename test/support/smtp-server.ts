@@ -13,7 +13,7 @@ export async function startSmtpServer() {
 		disableReverseLookup: true,
 		closeTimeout: 100,
 		onData(stream, { envelope }, done) {
-			simpleParser(stream)
+			simpleParser(stream, { skipTextToHtml: true })
 				.then(({ subject, text = "" }) =>
 					mailbox.messenger.sendMail({ to: envelope.rcptTo[0]?.address ?? "", subject, text }),
 				)

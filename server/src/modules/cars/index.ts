@@ -4,7 +4,7 @@ import { actsAs, type RequestOf, routes } from "@purser/contract";
 import { sql } from "kysely";
 
 import { conflict, handle, paginate, type ServerModule, taken } from "../../platform";
-import { requestDetail, type RequestKind, selectRequests } from "../requests";
+import { readRequestDetail, type RequestKind, selectRequests } from "../requests";
 import { describeCarRequest, isCoRider, needsCar, readCarRequest } from "./car-request";
 import { assign, withdraw } from "./dispatch";
 import { moveRide } from "./driving";
@@ -58,7 +58,7 @@ export const carsModule: ServerModule = {
 		handle(routes.getDispatchOptions, async (call) => {
 			const request = await readCarRequest(call.db, call.params.id);
 			return {
-				request: (await requestDetail(call, request.id)) as RequestOf<"car">,
+				request: (await readRequestDetail(call, request.id)) as RequestOf<"car">,
 				...(await crewOptions(call, needOf(request, call.query.alone))),
 				carpools: await carpoolsFor(call, request),
 			};

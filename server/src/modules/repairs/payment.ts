@@ -2,13 +2,13 @@ import type { RequestOf } from "@purser/contract";
 
 import { conflict, forbidden, type MemberContext, notFound, type OrgContext } from "../../platform";
 import { chargeAccount } from "../accounts";
-import { followWithStep, lockRequest, requestDetail, takeStep } from "../requests";
+import { followWithStep, lockRequest, readRequestDetail, takeStep } from "../requests";
 import { tellTechnicians } from "./mail";
 import { changeRepair } from "./records";
 
 export async function payRepair(context: MemberContext, id: string): Promise<RequestOf<"repair">> {
 	await lockRequest(context, id);
-	const repair = await requestDetail(context, id);
+	const repair = await readRequestDetail(context, id);
 	if (repair.kind !== "repair") throw notFound("repair");
 	const { number, title, quoteTotal: amount } = repair;
 	if (repair.requesterId !== context.actor.id) throw forbidden(`${number} isn't yours to pay.`);

@@ -1,6 +1,7 @@
 import {
 	openActions,
 	type RequestDetail,
+	type RequestStatus,
 	type Role,
 	type TimelineEntry,
 	workflows,
@@ -14,6 +15,7 @@ import {
 	notFound,
 	requireModule,
 	type Slots,
+	statement,
 } from "../../platform";
 import { type DescribedRequest, kindNamed } from "./kind";
 import { selectRequests } from "./lists";
@@ -74,19 +76,16 @@ export async function readRequest(context: MemberContext, id: string) {
 	return { parties, ...request };
 }
 
-/** With `known`, the kind's own fields are read in the same round trip as the request. */
-export async function requestDetail(
+type ReadRequest = Awaited<ReturnType<typeof readRequest>>;
+
+const describeRequest = async (context: MemberContext, request: DescribedRequest) =>
+	kindNamed(context, request.kind).describe(context, request);
+
+function toDetail(
 	context: MemberContext,
-	id: string,
-	known?: DescribedRequest,
-): Promise<RequestDetail> {
-	const describeRequest = async (described: DescribedRequest) =>
-		kindNamed(context, described.kind).describe(context, described);
-	const reading = readRequest(context, id);
-	const [request, own] = await Promise.all([
-		reading,
-		known ? describeRequest(known) : reading.then(describeRequest),
-	]);
+	request: ReadRequest,
+	own: Awaited<ReturnType<typeof describeRequest>>,
+) {
 	const kind = kindNamed(context, request.kind);
 	return {
 		rejectReason: request.timeline.find((entry) => entry.action === "reject")?.note ?? null,
@@ -96,4 +95,36 @@ export async function requestDetail(
 		...request,
 		...own,
 	} as RequestDetail;
+}
+
+export async function readRequestDetail(
+	context: MemberContext,
+	id: string,
+): Promise<RequestDetail> {
+	const request = await readRequest(context, id);
+	return toDetail(context, request, await describeRequest(context, request));
+}
+
+/** The only columns of `selectRequest` that a step changes. */
+const selectStepColumns = statement((db, { id }: Slots<{ id: string }>) =>
+	db.selectFrom("requests as r").select(["r.status", timeline]).where("r.id", "=", id),
+);
+
+async function rereadRequest(context: MemberContext, before: ReadRequest): Promise<ReadRequest> {
+	const [columns] = await selectStepColumns(context.db, before);
+	const request = { ...before, ...columns };
+	return { ...request, parties: await partiesOf(context, request) };
+}
+
+/** Like `readRequestDetail`, in one round trip. `before` was read under the step's lock. */
+export async function readDetailAfterStep(
+	context: MemberContext,
+	before: ReadRequest,
+	status: RequestStatus,
+): Promise<RequestDetail> {
+	const [request, own] = await Promise.all([
+		rereadRequest(context, before),
+		describeRequest(context, { ...before, status }),
+	]);
+	return toDetail(context, request, own);
 }

@@ -3,7 +3,7 @@ import "./tables";
 import { routes, type StepRoute } from "@purser/contract";
 
 import { handle, type ServerModule } from "../../platform";
-import { requestDetail } from "./detail";
+import { readRequestDetail } from "./detail";
 import { countRequests, listRequests } from "./lists";
 import { whoDecides } from "./routing";
 import { standInHandlers } from "./stand-ins";
@@ -11,7 +11,7 @@ import { followWithStep, takeStep } from "./workflow";
 
 export type { DescribedRequest, RequestKind, RequestRecord } from "./kind";
 export { selectRequests } from "./lists";
-export { readRequest, requestDetail } from "./detail";
+export { readRequest, readRequestDetail } from "./detail";
 export { type CallerScope, selectCurrentDeciders, isRoutedTo } from "./routing";
 export { followWithStep, lockRequest, submitRequest, takeStep } from "./workflow";
 
@@ -20,7 +20,7 @@ const stepRoutes = Object.values(routes).filter((route): route is StepRoute => "
 export const requestsModule: ServerModule = {
 	handlers: [
 		handle(routes.listRequests, (call) => listRequests(call, call.query)),
-		handle(routes.getRequest, (call) => requestDetail(call, call.params.id)),
+		handle(routes.getRequest, (call) => readRequestDetail(call, call.params.id)),
 		handle(routes.getMyApprover, whoDecides),
 		...standInHandlers,
 		...stepRoutes.map((route) =>

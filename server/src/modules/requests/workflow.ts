@@ -21,7 +21,7 @@ import {
 	type Slots,
 	statement,
 } from "../../platform";
-import { readRequest, requestDetail } from "./detail";
+import { readDetailAfterStep, readRequest, readRequestDetail } from "./detail";
 import { kindNamed, listRegisteredKinds, type RequestRecord } from "./kind";
 import { selectRequests } from "./lists";
 import { notifyOfStep } from "./step-mail";
@@ -87,7 +87,7 @@ export async function submitRequest<Kind extends RequestKindName>(
 	const { id, number } = found(inserted, "request");
 	await saveOwnFields(id);
 	const [detail] = await Promise.all([
-		requestDetail(context, id),
+		readRequestDetail(context, id),
 		notifyOfStep(
 			context,
 			{ ...request, id, number, requesterId: actor.id, requesterName: actor.name },
@@ -207,10 +207,7 @@ export async function takeStep(
 	const asStandIn = step.by.includes("decider") && !request.isOwnDecision;
 	const onBehalfOfId = asStandIn ? request.standsInFor : null;
 	const { status, saveStep } = await prepareStep(context, request, step, body, onBehalfOfId);
-	const [, detail] = await Promise.all([
-		saveStep(),
-		requestDetail(context, id, { ...request, status }),
-	]);
+	const [, detail] = await Promise.all([saveStep(), readDetailAfterStep(context, request, status)]);
 	return detail;
 }
 
