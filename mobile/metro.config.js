@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
 	transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is inlined into cached modules, so a build for another server must not reuse them.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL;
+
 module.exports = config;
