@@ -47,6 +47,12 @@ test("an unchanged poll gets no body", async () => {
 	expect((await poll()).body.status).toBe("approved");
 });
 
+test("responses carry security headers, refusals included", async () => {
+	const { headers } = await fetch(`${server.apiUrl}/home`);
+	expect(headers.get("x-content-type-options")).toBe("nosniff");
+	expect(headers.get("content-security-policy")).toContain("default-src 'self'");
+});
+
 test("bad input is refused field by field", async () => {
 	const { status, body } = await tomas.attempt.createSupplyItem({
 		body: { name: "a\0b", unit: " ", stock: 1.5 },
