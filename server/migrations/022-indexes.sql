@@ -26,3 +26,13 @@ alter table requests set (autovacuum_analyze_scale_factor = 0.002);
 drop index supply_items_org_id_search_id_idx;
 create index listed_items_by_name on supply_items (org_id, search, id) include (category) where not archived;
 alter table supply_items set (autovacuum_vacuum_scale_factor = 0.002);
+
+-- By default a table gets no statistics until 50 rows have changed, which these may never reach.
+do $$
+declare
+	table_name text;
+begin
+	foreach table_name in array '{departments,buildings,areas,vehicles,bus_routes,bookable_rooms}'::text[] loop
+		execute format('alter table %I set (autovacuum_analyze_threshold = 0)', table_name);
+	end loop;
+end $$;

@@ -37,10 +37,11 @@ const selectVisibleFees = (context: MemberContext) =>
 		.selectFrom("feeBills as bill")
 		.innerJoin("members as m", "m.id", "bill.memberId")
 		.innerJoin("dormRooms as room", "room.id", "bill.roomId")
-		.innerJoin("buildings as b", "b.id", "room.buildingId")
 		.selectAll("bill")
 		.select(["m.name as memberName", "m.active as memberActive"])
-		.select(["room.number as roomNumber", "b.name as building"])
+		.select("room.number as roomNumber")
+		// With a join, the planner may start from the few buildings and sort all their bills.
+		.select(sql<string>`(select name from buildings where id = room.building_id)`.as("building"))
 		.select(
 			sql<FeeBill["status"]>`
 				case when bill.state = 'unpaid' and ${isPastDue(context)} then 'overdue' else bill.state end

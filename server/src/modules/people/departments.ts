@@ -18,9 +18,9 @@ import { hasActiveRole } from "./role-holders";
 const selectDepartments = (db: OrgDb) =>
 	db
 		.selectFrom("departments as d")
-		.leftJoin("members as approver", "approver.id", "d.approverId")
-		.select(["d.id", "d.name", "d.approverId", "approver.name as approverName"])
+		.select(["d.id", "d.name", "d.approverId"])
 		.select([
+			sql<string | null>`(select name from members where id = d.approver_id)`.as("approverName"),
 			// Not EXISTS, which the planner answers by scanning every member.
 			sql<boolean>`(select count(*) > 0 from department_approvers where department_id = d.id)`.as(
 				"approverCanAct",

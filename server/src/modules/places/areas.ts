@@ -17,9 +17,13 @@ const selectAreas = (db: OrgDb) =>
 	db
 		.selectFrom("areas as a")
 		.innerJoin("buildings as b", "b.id", "a.buildingId")
-		.leftJoin("members as technician", "technician.id", "a.technicianId")
 		.select(["a.id", "a.name", "a.points", "a.buildingId", "b.name as buildingName"])
-		.select(["a.technicianId", "technician.name as technicianName"])
+		.select([
+			"a.technicianId",
+			sql<string | null>`(select name from members where id = a.technician_id)`.as(
+				"technicianName",
+			),
+		])
 		.where("a.archived", "is", false);
 
 export const findArea = (db: OrgDb, id: string): Promise<BuildingArea | undefined> =>
