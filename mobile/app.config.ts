@@ -14,7 +14,7 @@ export const config: ExpoConfig = {
 	name: "Purser",
 	slug: "purser",
 	scheme: "purser",
-	version: "1.0.0",
+	version: "1.0.1",
 	platforms: ["ios", "android"],
 	userInterfaceStyle: "automatic",
 	icon: "./src/assets/icon.png",
