@@ -1,4 +1,3 @@
-import { millisecondsInHour } from "date-fns/constants";
 import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from "fastify";
 
 import { authModule } from "./modules/auth";
@@ -95,8 +94,9 @@ export async function createServer(services: ServerServices): Promise<Server> {
 	const callPool = createPool(databaseUrl, logDatabaseError, {
 		stream,
 		max: callPoolSize,
-		// A new connection has to plan every statement again, so idle ones stay open for the next burst.
-		idleTimeoutMillis: millisecondsInHour,
+		// A new connection has to plan every statement again, so idle ones stay open for the next burst,
+		// but close before a firewall would drop them silently.
+		idleTimeoutMillis: 120_000,
 		pipeline: true,
 		...callTimeouts,
 	});
